@@ -1,0 +1,3 @@
+module.exports = async function buildEngine() {
+  await require('../dev/engine/buildHostExecutable').buildHostExecutable()
+}
