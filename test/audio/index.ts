@@ -1,0 +1,6 @@
+export * from './ffmpeg'
+export * from './files'
+export * from './items'
+export * from './measurements'
+export * from './signals'
+export * from './temporaryDirectory'
