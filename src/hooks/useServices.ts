@@ -1,0 +1,10 @@
+import type { Services } from '@app/services/Services'
+import { createContext, useContext } from 'react'
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext)
+  if (services === null) throw new Error('useServices requires a ServicesContext provider')
+  return services
+}
