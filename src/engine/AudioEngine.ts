@@ -39,7 +39,7 @@ export interface WaveformPart {
  */
 export interface AudioEngine {
   /** Resolves for a video without audio. Rejects for a source that exceeds a limit. */
-  probe(uri: string, signal?: AbortSignal): Promise<MediaInfo>
+  probe(uri: string): Promise<MediaInfo>
   /** One item at a time. */
   run(item: EngineItem, onProgress: ProgressListener): Promise<RunResult>
   /** Stops the current `run`, if there is one, and nothing else. */

@@ -191,11 +191,10 @@ export function isValidSource(tool: ToolId, source: SourceFile): boolean {
   return source.probeError === null && (source.hasAudioTrack || !TOOLS[tool].needsAudioForOptions)
 }
 
-/** The tools that can take files of these kinds, one kind per file. */
-export function findFittingTools(kinds: MediaKind[]): ToolId[] {
-  const fileCount = Math.min(kinds.length, MAX_FILE_COUNT)
+export function findFittingTools(kinds: MediaKind[], fileCount: number): ToolId[] {
+  const keptCount = Math.min(fileCount, MAX_FILE_COUNT)
   return TOOL_IDS.filter(id => {
     const { acceptedKind, minFileCount, maxFileCount } = TOOLS[id]
-    return kinds.includes(acceptedKind) && fileCount >= minFileCount && fileCount <= maxFileCount
+    return kinds.includes(acceptedKind) && keptCount >= minFileCount && keptCount <= maxFileCount
   })
 }
