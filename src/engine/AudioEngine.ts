@@ -34,8 +34,8 @@ export interface WaveformPart {
 }
 
 /**
- * Every method rejects with an `AppError`, whose code is `cancelled` after a cancellation. A
- * method that writes a file leaves none when it rejects.
+ * Every method rejects with an `AppError`, whose code is `cancelled` after a cancellation. After a
+ * rejection nothing writes to `outputUri` any more, and the caller deletes the file if it exists.
  */
 export interface AudioEngine {
   /** Resolves for a video without audio. Rejects for a source that exceeds a limit. */

@@ -1,0 +1,77 @@
+import type { OutputAudio } from '@app/lib/outputAudio'
+import { FLAC_COMPRESSION_LEVEL, VORBIS_QUALITIES } from '@app/lib/presets'
+import { selectChannelLayout } from './conversionFilters'
+import type { EncoderSettings } from './NativeTranscoder'
+
+type CodecSettings = Pick<EncoderSettings, 'codec' | 'sampleFormat' | 'options'>
+
+/** FFmpeg's FF_QP2LAMBDA: the unit of `global_quality`. */
+const QUALITY_SCALE = 118
+
+/**
+ * From this many bits per sample, the fast AAC coder's noise-to-mask ratio matches the default
+ * coder's at 40% of the CPU time. Below, it leaves holes in the spectrum.
+ */
+const MIN_FAST_AAC_BITS_PER_SAMPLE = 0.9
+/** Intensity stereo caps the SNR above 5 kHz near 7 dB, which pays only when bits are scarce. */
+const MAX_INTENSITY_STEREO_BITS_PER_SAMPLE = 1.8
+
+function getBitrateBps({ format, bitrateKbps }: OutputAudio): number {
+  if (bitrateKbps === null) throw new TypeError(`bitrateKbps is null for format ${format}`)
+  return bitrateKbps * 1000
+}
+
+function createAacOptions(audio: OutputAudio): Record<string, string> {
+  const bitrateBps = getBitrateBps(audio)
+  const bitsPerSample = bitrateBps / (audio.sampleRateHz * audio.channelCount)
+  const options: Record<string, string> = { b: `${bitrateBps}` }
+  if (bitsPerSample >= MIN_FAST_AAC_BITS_PER_SAMPLE) options.aac_coder = 'fast'
+  if (bitsPerSample > MAX_INTENSITY_STEREO_BITS_PER_SAMPLE) options.aac_is = '0'
+  return options
+}
+
+function createVorbisOptions({ preset }: OutputAudio): Record<string, string> {
+  if (preset === null) throw new TypeError('preset is null for format ogg')
+  return { flags: '+qscale', global_quality: `${VORBIS_QUALITIES[preset] * QUALITY_SCALE}` }
+}
+
+function createCodecSettings(audio: OutputAudio): CodecSettings {
+  switch (audio.format) {
+    case 'mp3':
+      return {
+        codec: 'libmp3lame',
+        sampleFormat: 'fltp',
+        options: { b: `${getBitrateBps(audio)}` },
+      }
+    case 'm4a':
+    case 'aac':
+      return { codec: 'aac', sampleFormat: 'fltp', options: createAacOptions(audio) }
+    case 'ogg':
+      return { codec: 'libvorbis', sampleFormat: 'fltp', options: createVorbisOptions(audio) }
+    case 'flac':
+      return {
+        codec: 'flac',
+        sampleFormat: audio.bitDepth === 24 ? 's32' : 's16',
+        options: {
+          compression_level: `${FLAC_COMPRESSION_LEVEL}`,
+          bits_per_raw_sample: `${audio.bitDepth}`,
+        },
+      }
+    case 'wav':
+    case 'caf':
+      return { codec: 'pcm_s16le', sampleFormat: 's16', options: {} }
+    case 'aiff':
+      return { codec: 'pcm_s16be', sampleFormat: 's16', options: {} }
+  }
+}
+
+export function createEncoderSettings(
+  audio: OutputAudio,
+  sourceChannelLayout: string,
+): EncoderSettings {
+  return {
+    ...createCodecSettings(audio),
+    sampleRateHz: audio.sampleRateHz,
+    channelLayout: selectChannelLayout(audio.channelCount, sourceChannelLayout),
+  }
+}

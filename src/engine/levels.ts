@@ -1,0 +1,62 @@
+import type { ProgressListener, TimeRange } from './AudioEngine'
+import { createDecodeInput, type AudioSource } from './audioSource'
+import { mapConcurrently, MAX_CONCURRENT_OPERATIONS } from './concurrency'
+import { convertAmplitudeToDb, joinFilters } from './filters'
+import { sumHistograms } from './loudnessHistogram'
+import type { Operations } from './operations'
+
+/** The last two fields are -Infinity and empty unless the request measures loudness. */
+export interface Levels {
+  peakDbfs: number
+  truePeakDbtp: number
+  loudnessHistogram: number[]
+}
+
+export interface LevelRequest {
+  source: AudioSource
+  /** Applied before the measurement. */
+  filters: string[]
+  measuresLoudness: boolean
+}
+
+/** Each boundary loses the three loudness blocks that span it, which is negligible at this length. */
+const MIN_RANGE_DURATION_MS = 30_000
+/** A source that is shorter than one loudness block has no loudness until it is padded. */
+const BLOCK_PADDING_FILTER = 'apad=whole_dur=0.4'
+
+function splitDuration(durationMs: number): TimeRange[] {
+  const fittingCount = Math.floor(durationMs / MIN_RANGE_DURATION_MS)
+  const count = Math.max(1, Math.min(fittingCount, MAX_CONCURRENT_OPERATIONS))
+  return Array.from({ length: count }, (_, index) => ({
+    startMs: durationMs * (index / count),
+    endMs: durationMs * ((index + 1) / count),
+  }))
+}
+
+/** Measures the whole source, in concurrent ranges. */
+export async function measureLevels(
+  operations: Operations,
+  { source, filters, measuresLoudness }: LevelRequest,
+  onProgress: ProgressListener,
+): Promise<Levels> {
+  const filterDescription = joinFilters(
+    measuresLoudness ? [...filters, BLOCK_PADDING_FILTER] : filters,
+  )
+  const ranges = splitDuration(source.exactDurationMs)
+  const progresses = ranges.map(() => 0)
+  const results = await mapConcurrently(ranges, (range, index) => {
+    const input = createDecodeInput(source, range, filterDescription)
+    const expectedDurationMs = range.endMs - range.startMs
+    const request = { input, expectedDurationMs, bucketCount: 0, measuresLoudness }
+    return operations.analyze(request, progress => {
+      progresses[index] = progress
+      onProgress(progresses.reduce((sum, value) => sum + value) / ranges.length)
+    })
+  })
+  const truePeaks = results.map(result => result.truePeakAmplitude ?? 0)
+  return {
+    peakDbfs: convertAmplitudeToDb(Math.max(...results.map(result => result.peakAmplitude))),
+    truePeakDbtp: convertAmplitudeToDb(Math.max(...truePeaks)),
+    loudnessHistogram: sumHistograms(results.map(result => result.loudnessHistogram ?? [])),
+  }
+}
