@@ -49,16 +49,16 @@ export function buildFileName({ baseName, suffix, extension }: FileNameParts): s
   return truncateToBytes(safeBaseName, MAX_FILE_NAME_BYTES - countBytes(ending)) + ending
 }
 
-/** Equal for names that a case-insensitive or normalizing file system treats as one. */
-export function getCollisionKey(fileName: string): string {
+/** Ignores letter case and Unicode form: iOS lists names decomposed, whatever was written. */
+export function getNameKey(fileName: string): string {
   return fileName.normalize('NFC').toLowerCase()
 }
 
 /** Adds " (2)", then " (3)" and so on, until the name differs from all of `existingNames`. */
 export function resolveNameCollision(parts: FileNameParts, existingNames: string[]): string {
-  const existingKeys = new Set(existingNames.map(getCollisionKey))
+  const existingKeys = new Set(existingNames.map(getNameKey))
   let fileName = buildFileName(parts)
-  for (let copyNumber = 2; existingKeys.has(getCollisionKey(fileName)); copyNumber++) {
+  for (let copyNumber = 2; existingKeys.has(getNameKey(fileName)); copyNumber++) {
     fileName = buildFileName({ ...parts, suffix: `${parts.suffix} (${copyNumber})` })
   }
   return fileName

@@ -1,6 +1,7 @@
 const TIMECODE_PATTERN = /^(\d+(?::[0-5]?\d){0,2})?(?:[.,](\d*))?$/
 
 function padNumber(value: number, digitCount: number): string {
+  'worklet'
   return String(value).padStart(digitCount, '0')
 }
 
@@ -12,8 +13,9 @@ export function parseTimecode(text: string): number | null {
   return seconds * 1000 + Math.round(Number(`0.${fraction}`) * 1000)
 }
 
-/** `mm:ss.mmm`. The minutes do not wrap at 60. */
+/** `mm:ss.mmm`. The minutes do not wrap at 60. Trim calls it on the UI thread during a drag. */
 export function formatTimecode(timeMs: number): string {
+  'worklet'
   const roundedMs = Math.round(timeMs)
   const minutes = Math.floor(roundedMs / 60_000)
   const seconds = Math.floor(roundedMs / 1000) % 60

@@ -1,8 +1,8 @@
 import { findOutputFormat } from '@app/lib/formats'
 import type { OutputFile } from '@app/lib/models'
-import { splitFileName } from '@app/lib/names'
+import { getNameKey, splitFileName } from '@app/lib/names'
 import type { AppThunk } from '@app/store'
-import { addOutput, selectOutputs } from './outputsSlice'
+import { addOutput } from './outputsSlice'
 
 /** Keeps one record per existing file, and lists the files that have none. */
 export function reconcileOutputs(
@@ -11,24 +11,24 @@ export function reconcileOutputs(
 ): { outputs: OutputFile[]; unrecordedNames: string[] } {
   const recordsByName = new Map<string, OutputFile>()
   for (const record of records) {
+    const nameKey = getNameKey(record.name)
     // After a failed read a file has its own record and a rebuilt one, which has no tool.
-    if (!recordsByName.get(record.name)?.tool) recordsByName.set(record.name, record)
+    if (!recordsByName.get(nameKey)?.tool) recordsByName.set(nameKey, record)
   }
   return {
-    outputs: fileNames.flatMap(fileName => recordsByName.get(fileName) ?? []),
-    unrecordedNames: fileNames.filter(fileName => !recordsByName.has(fileName)),
+    outputs: fileNames.flatMap(fileName => recordsByName.get(getNameKey(fileName)) ?? []),
+    unrecordedNames: fileNames.filter(fileName => !recordsByName.has(getNameKey(fileName))),
   }
 }
 
 /** Rebuilds a record from its file. A file that cannot be probed is still listed. */
 export function recoverOutput(name: string): AppThunk {
-  return (dispatch, getState, { audioEngine, fileStore, generateUuid, outputQueue }) =>
+  return (dispatch, _, { audioEngine, fileStore, generateUuid, outputQueue }) =>
     outputQueue.enqueue(async () => {
       const uri = fileStore.getUri('outputs', name)
       const format = findOutputFormat(splitFileName(name).extension)
       const fileInfo = await fileStore.getFileInfo(uri).catch(() => null)
-      const isRecorded = selectOutputs(getState()).some(output => output.name === name)
-      if (format === undefined || fileInfo === null || isRecorded) return
+      if (format === undefined || fileInfo === null) return
       const media = await audioEngine.probe(uri).catch(() => null)
       dispatch(
         addOutput({

@@ -1,5 +1,5 @@
 import { formatCount } from '@app/lib/labels'
-import { buildFileName, getCollisionKey, sanitizeBaseName, splitFileName } from '@app/lib/names'
+import { buildFileName, getNameKey, sanitizeBaseName, splitFileName } from '@app/lib/names'
 import type { AppThunk } from '@app/store'
 import { showNotice } from '../noticesSlice'
 import { releaseOutputs } from '../playback/playbackThunks'
@@ -28,10 +28,10 @@ export function renameOutput(
       const name = buildFileName({ baseName, suffix: '', extension: output.format })
       if (name === output.name) return null
       try {
-        const otherKeys = (await fileStore.listFileNames('outputs'))
-          .filter(fileName => fileName !== output.name)
-          .map(getCollisionKey)
-        if (otherKeys.includes(getCollisionKey(name))) return 'Another output has this name.'
+        const usedKeys = (await fileStore.listFileNames('outputs')).map(getNameKey)
+        const changesOnlyCase = getNameKey(name) === getNameKey(output.name)
+        if (!changesOnlyCase && usedKeys.includes(getNameKey(name)))
+          return 'Another output has this name.'
         await dispatch(releaseOutputs([outputId]))
         await fileStore.moveFile(
           fileStore.getUri('outputs', output.name),
