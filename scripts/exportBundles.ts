@@ -9,7 +9,6 @@ export const PLATFORMS = ['android', 'ios'] as const
 export type PlatformName = (typeof PLATFORMS)[number]
 
 export interface Bundle {
-  code: string
   /** The files that the bundle was built from, relative to the project root. */
   sourcePaths: string[]
 }
@@ -61,7 +60,6 @@ function readBundle(outputDirectory: string, platform: PlatformName): Bundle {
   const bundleFile: string = JSON.parse(readText('metadata.json')).fileMetadata[platform].bundle
   const sources: string[] = JSON.parse(readText(`${bundleFile}.map`)).sources
   return {
-    code: readText(bundleFile),
     sourcePaths: sources.map(source => source.replace(/^\//, '')),
   }
 }
