@@ -1,3 +1,4 @@
+import { toPercent } from '@app/lib/labels'
 import { createThemedStyles } from '@app/theme'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -17,7 +18,7 @@ export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.floor(progress * 100)}
+      aria-valuenow={toPercent(progress)}
       style={styles.track}
     >
       <View style={[styles.fill, { width: `${progress * 100}%` }]} />

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Header, type HeaderProps } from './Header'
+import { NoticeBar } from './NoticeBar'
 
 interface ScreenProps extends HeaderProps {
   children: ReactNode
@@ -22,7 +23,8 @@ export function Screen({
   const styles = useStyles()
   const bottomInset = useSafeAreaInsets().bottom
   const padding = useContentPadding()
-  const paddingBottom = METRICS.pagePadding + (footer ? 0 : bottomInset)
+  const bodyInset = footer ? 0 : bottomInset
+  const paddingBottom = METRICS.pagePadding + bodyInset
   return (
     // Edge-to-edge Android does not resize the window either, so both platforms need the padding.
     // The keyboard covers the bottom inset, which the offset takes back.
@@ -43,6 +45,7 @@ export function Screen({
         ) : (
           children
         )}
+        <NoticeBar bottomInset={bodyInset} />
       </View>
       {footer ? (
         <View style={[styles.footer, padding, { paddingBottom: bottomInset + 12 }]}>{footer}</View>

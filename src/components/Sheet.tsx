@@ -51,19 +51,15 @@ function Handle(): ReactElement {
 }
 
 /** A bottom sheet as tall as its content, which scrolls when the screen is shorter. */
-export function Sheet({
-  title,
-  detail,
-  isOpen,
-  onClose,
-  children,
-}: SheetProps): ReactElement | null {
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { isOpen, onClose } = props
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const padding = useContentPadding()
   const sheetRef = useRef<BottomSheet>(null)
-  const [isMounted, setIsMounted] = useState(isOpen)
-  if (isOpen && !isMounted) setIsMounted(true)
+  // While it slides out, the sheet keeps the content that it had when it was last open.
+  const [shownProps, setShownProps] = useState<SheetProps | null>(null)
+  if (isOpen && shownProps !== props) setShownProps(props)
 
   useEffect(() => {
     if (!isOpen) return sheetRef.current?.close()
@@ -72,11 +68,12 @@ export function Sheet({
   }, [isOpen])
 
   function handleClosed(): void {
-    setIsMounted(false)
+    setShownProps(null)
     if (isOpen) onClose()
   }
 
-  if (!isMounted) return null
+  if (shownProps === null) return null
+  const { title, detail, children } = shownProps
   return (
     <Overlay label={title} isOpen={isOpen} onClose={onClose}>
       <BottomSheet

@@ -28,6 +28,11 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
   )
 }
 
+/** Extends the touch area of a control inside it. Screen readers see only that control. */
+export function TouchArea(props: TouchableProps): ReactElement {
+  return <Touchable role={undefined} accessible={false} tabIndex={-1} {...props} />
+}
+
 const styles = StyleSheet.create({
   target: { minHeight: METRICS.touchTarget, minWidth: METRICS.touchTarget },
   pressed: { opacity: 0.6 },

@@ -36,3 +36,8 @@ export function capitalizeWord(word: string): string {
 export function formatStorageShortage(missingBytes: number): string {
   return `Not enough storage — free up ${Math.ceil(missingBytes / BYTES_PER_MB)} MB.`
 }
+
+/** Rounds down, so that 100 means finished. `progress` is from 0 to 1. */
+export function toPercent(progress: number): number {
+  return Math.floor(progress * 100)
+}

@@ -3,12 +3,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 export type RouteParams = {
   Home: undefined
-  FilePicker: { tool: ToolId }
+  FilePicker: { draftId: string }
+  OutputPicker: { tool: ToolId }
   Options: { tool: ToolId }
   Progress: { jobId: string }
   Outputs: undefined
   Settings: undefined
   Licenses: undefined
+  License: { libraryIndex: number }
 }
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>

@@ -90,6 +90,7 @@ export const TEXT_STYLES = {
   label: { fontFamily: sansBold, fontSize: 14, lineHeight: 19 },
   detail: { fontFamily: sans, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: sans, fontSize: 12, lineHeight: 16 },
+  badge: { fontFamily: sansBold, fontSize: 11.5, lineHeight: 16 },
 } satisfies Record<string, TextStyle>
 
 export type TextVariant = keyof typeof TEXT_STYLES

@@ -1,1 +1,28 @@
-export {}
+import { configure } from '@testing-library/react-native'
+
+configure({ asyncUtilTimeout: 20_000 })
+
+// Jest has no UI thread and no layout pass, so these libraries run on their own test doubles.
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}))
+
+jest.mock('react-native-safe-area-context', () => {
+  return require('react-native-safe-area-context/jest/mock').default
+})
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}))
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const listLayout = { x: 0, y: 0, width: 390, height: 844 }
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 64 }),
+  }
+})

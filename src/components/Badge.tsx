@@ -1,0 +1,70 @@
+import { createThemedStyles, METRICS, useAppTheme } from '@app/theme'
+import type { ReactElement } from 'react'
+import { ActivityIndicator, View } from 'react-native'
+import { Icon, type IconName } from './Icon'
+import { Text } from './Text'
+
+// The 40-point tiles that lead a row.
+
+const TONE_BACKGROUNDS = {
+  primary: 'control',
+  secondaryText: 'control',
+  success: 'control',
+  warning: 'warningContainer',
+  error: 'errorContainer',
+} as const
+
+export type BadgeTone = keyof typeof TONE_BACKGROUNDS
+
+interface IconBadgeProps {
+  icon: IconName
+  tone?: BadgeTone
+  isRound?: boolean
+}
+
+export function IconBadge({ icon, tone = 'primary', isRound }: IconBadgeProps): ReactElement {
+  const styles = useStyles()
+  const backgroundColor = useAppTheme().colors[TONE_BACKGROUNDS[tone]]
+  return (
+    <View style={[styles.badge, isRound && styles.round, { backgroundColor }]}>
+      <Icon name={icon} size={22} color={tone} />
+    </View>
+  )
+}
+
+export function FormatBadge({ format }: { format: string }): ReactElement {
+  return (
+    <View style={useStyles().badge}>
+      <Text
+        variant="badge"
+        color="primary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        allowFontScaling={false}
+      >
+        {format.toUpperCase()}
+      </Text>
+    </View>
+  )
+}
+
+export function SpinnerBadge(): ReactElement {
+  const { colors } = useAppTheme()
+  return (
+    <View aria-hidden style={useStyles().badge}>
+      <ActivityIndicator color={colors.primary} />
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles(colors => ({
+  badge: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: METRICS.controlRadius,
+    backgroundColor: colors.control,
+  },
+  round: { borderRadius: 20 },
+}))

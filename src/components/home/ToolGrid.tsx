@@ -1,0 +1,48 @@
+import { TOOL_IDS, type ToolId } from '@app/lib/models'
+import { TOOLS } from '@app/lib/tools'
+import { createThemedStyles, METRICS } from '@app/theme'
+import type { ReactElement } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+import { Text } from '../Text'
+import { ToolIcon } from '../ToolIcon'
+import { Touchable } from '../Touchable'
+
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 640
+
+export function ToolGrid({ onSelect }: { onSelect: (tool: ToolId) => void }): ReactElement {
+  const styles = useStyles()
+  const { width, fontScale } = useWindowDimensions()
+  const cellWidth = width / fontScale >= MIN_WIDTH_FOR_FOUR_COLUMNS ? '25%' : '50%'
+  return (
+    <View style={styles.grid}>
+      {TOOL_IDS.map(tool => (
+        <View key={tool} style={[styles.cell, { width: cellWidth }]}>
+          <Touchable
+            aria-label={`${TOOLS[tool].title}, ${TOOLS[tool].description}`}
+            onPress={() => onSelect(tool)}
+            style={styles.tile}
+          >
+            <ToolIcon tool={tool} />
+            <Text variant="subheading" maxFontSizeMultiplier={1.5} style={styles.title}>
+              {TOOLS[tool].title}
+            </Text>
+            <Text variant="detail">{TOOLS[tool].description}</Text>
+          </Touchable>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles(colors => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -METRICS.gap / 2 },
+  cell: { padding: METRICS.gap / 2 },
+  tile: {
+    flexGrow: 1,
+    padding: METRICS.cardPadding,
+    paddingRight: 6,
+    borderRadius: METRICS.cardRadius,
+    backgroundColor: colors.card,
+  },
+  title: { marginTop: 9, marginBottom: 1 },
+}))

@@ -1,0 +1,34 @@
+import type { Job } from '@app/lib/models'
+import type { BadgeTone } from '../Badge'
+import type { IconName } from '../Icon'
+
+interface JobOutcome {
+  title: string
+  icon: IconName
+  tone: BadgeTone
+}
+
+export function wasInterrupted(job: Job): boolean {
+  return job.items.some(item => item.errorCode === 'interrupted')
+}
+
+/** How a finished job is presented. */
+export function describeOutcome(job: Job): JobOutcome {
+  if (wasInterrupted(job)) return { title: 'Stopped early', icon: 'pause', tone: 'warning' }
+  switch (job.state) {
+    case 'completed':
+      return { title: 'All done', icon: 'check-bold', tone: 'success' }
+    case 'partial':
+      return { title: 'Partly done', icon: 'exclamation-thick', tone: 'warning' }
+    case 'cancelled':
+      return { title: 'You cancelled this run', icon: 'stop', tone: 'secondaryText' }
+    default:
+      return { title: 'That didn’t work', icon: 'exclamation-thick', tone: 'error' }
+  }
+}
+
+/** "File 3 of 4". */
+export function describePosition({ items }: Job): string {
+  const nextIndex = items.findIndex(({ state }) => state === 'processing' || state === 'pending')
+  return `File ${nextIndex === -1 ? items.length : nextIndex + 1} of ${items.length}`
+}
