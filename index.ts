@@ -3,7 +3,7 @@ import { createDeviceServices } from '@app/services/device/createDeviceServices'
 import { createStore } from '@app/store'
 import { registerRootComponent } from 'expo'
 import { createElement } from 'react'
-import App from './App'
+import { App } from './App'
 
 // These live outside React because Android can remount the UI while a job is running.
 const services = createDeviceServices()

@@ -8,7 +8,7 @@ import { AppState, Linking } from 'react-native'
 import { createDeviceShareReceiver } from '../createDeviceShareReceiver'
 import { clearDirectories, flushPromises, readFile, setPlatform, writeFile } from './helpers'
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }))
 jest.mock('expo-sharing', () => ({
   clearSharedPayloads: jest.fn(),
   getResolvedSharedPayloadsAsync: jest.fn(),

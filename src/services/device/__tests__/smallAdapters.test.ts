@@ -9,7 +9,7 @@ import { createDeviceShareSheet } from '../createDeviceShareSheet'
 import { createExpoError, setPlatform } from './helpers'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
