@@ -96,3 +96,14 @@ test.each([
   await app.dispatch(playExcerpt('preview', request, { startMs: 0, endMs: 15_000 }))
   expect(listCopies()).toEqual([expect.stringMatching(new RegExp(`\\.${extension}$`))])
 })
+
+test('playback that starts while an output is being renamed is stopped', async () => {
+  const outputId = await createOutput('mp3')
+  const { moveFile } = app.services.fileStore
+  jest.spyOn(app.services.fileStore, 'moveFile').mockImplementation(async (...uris) => {
+    await app.dispatch(toggleOutput(outputId))
+    return moveFile(...uris)
+  })
+  await app.dispatch(renameOutput(outputId, 'other'))
+  expect(app.services.audioPlayer.loadedUri).toBeNull()
+})

@@ -32,7 +32,6 @@ export function renameOutput(
         const changesOnlyCase = getNameKey(name) === getNameKey(output.name)
         if (!changesOnlyCase && usedKeys.includes(getNameKey(name)))
           return 'Another output has this name.'
-        await dispatch(releaseOutputs([outputId]))
         await fileStore.moveFile(
           fileStore.getUri('outputs', output.name),
           fileStore.getUri('outputs', name),
@@ -41,6 +40,8 @@ export function renameOutput(
         return "The file couldn't be renamed. Try again."
       }
       dispatch(setOutputName({ id: outputId, name }))
+      // After the record has changed, no playback of the old name can start.
+      await dispatch(releaseOutputs([outputId]))
       return null
     })
 }
