@@ -1,0 +1,3 @@
+import { describeProcessDeath } from './describeProcessDeath'
+
+describeProcessDeath([1, 2])
