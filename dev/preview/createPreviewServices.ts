@@ -32,7 +32,7 @@ export async function createPreviewServices(serverUrl: string): Promise<Services
   const fileStore = await createHttpFileStore(server)
   const transcoder = await createSocketTranscoder(server.transcoderUrl)
   return {
-    audioEngine: createAudioEngine(transcoder, fileStore),
+    audioEngine: createAudioEngine(transcoder),
     audioPlayer: createElementAudioPlayer(server),
     // The server processes a job whether or not the tab is visible.
     backgroundJob: { start: async () => true, update: doNothing, finish: doNothing },

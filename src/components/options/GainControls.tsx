@@ -1,0 +1,77 @@
+import { useSourcePeak } from '@app/hooks/useSourcePeak'
+import type { TypedValue } from '@app/hooks/useTypedValue'
+import { formatSignedNumber } from '@app/lib/labels'
+import { GAIN_DB_RANGE } from '@app/lib/limits'
+import { findLimiterWarning } from '@app/lib/optionLabels'
+import { getAudioSources } from '@app/lib/sourceLists'
+import { createThemedStyles, METRICS, TEXT_STYLES } from '@app/theme'
+import type { ReactElement } from 'react'
+import { Platform } from 'react-native'
+import { Note } from '../Note'
+import { Text } from '../Text'
+import { Stepper } from './Stepper'
+import type { ToolOptionsProps } from './ToolOptionsProps'
+import { ValueInput } from './ValueInput'
+import { ValueSlider } from './ValueSlider'
+
+/** Android's numeric keyboard has a minus key. The numeric pads of iOS do not. */
+const KEYBOARD_TYPE = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation'
+
+function describeGain(gainDb: number): string {
+  if (gainDb === 0) return 'dB, the original volume'
+  return gainDb > 0 ? 'dB louder' : 'dB quieter'
+}
+
+export function GainControls({
+  request,
+  onChange,
+  field,
+}: ToolOptionsProps & { field: TypedValue }): ReactElement {
+  const styles = useStyles()
+  const { gainDb } = request.params
+  const peakAmplitude = useSourcePeak(getAudioSources(request), gainDb > 0)
+  const warning = peakAmplitude === null ? null : findLimiterWarning(gainDb, peakAmplitude)
+  const controlProps = {
+    range: GAIN_DB_RANGE,
+    value: gainDb,
+    onChange: (value: number) => onChange({ gainDb: value }),
+  }
+  return (
+    <>
+      <Stepper {...controlProps} subject="gain" isLarge>
+        <ValueInput
+          field={field}
+          aria-label="Gain in dB"
+          keyboardType={KEYBOARD_TYPE}
+          maxFontSizeMultiplier={1.2}
+          style={styles.input}
+        />
+      </Stepper>
+      <Text variant="detail" isCentered>
+        {describeGain(gainDb)}
+      </Text>
+      <ValueSlider
+        {...controlProps}
+        label="Gain"
+        caption="limits"
+        formatValue={value => `${formatSignedNumber(value)} dB`}
+      />
+      {warning !== null && <Note tone="warning" text={warning} />}
+      {peakAmplitude === null && gainDb > 0 && <Note text="Peaks above 0 dBFS are limited." />}
+    </>
+  )
+}
+
+const useStyles = createThemedStyles(colors => ({
+  input: {
+    ...TEXT_STYLES.figure,
+    // A line height misplaces the text of an iOS field.
+    lineHeight: undefined,
+    height: 72,
+    padding: 0,
+    textAlign: 'center',
+    color: colors.primary,
+    borderRadius: METRICS.controlRadius,
+    backgroundColor: colors.control,
+  },
+}))

@@ -1,0 +1,72 @@
+import { useExcerptPlayback } from '@app/hooks/useExcerptPlayback'
+import { useSettledChange } from '@app/hooks/useSettledChange'
+import type { JobRequest } from '@app/lib/jobRequests'
+import type { SourceFile } from '@app/lib/models'
+import { splitFileName } from '@app/lib/names'
+import { getPreviewPositions, getPreviewRange } from '@app/lib/previewRange'
+import { getAudioSources } from '@app/lib/sourceLists'
+import { formatDuration } from '@app/lib/timecodes'
+import { METRICS } from '@app/theme'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '../Button'
+import { Text } from '../Text'
+import { ValueSlider } from './ValueSlider'
+
+const PLAYBACK_KEY = 'preview'
+
+interface SourcePreviewProps {
+  request: JobRequest
+  source: SourceFile
+}
+
+function SourcePreview({ request, source }: SourcePreviewProps): ReactElement {
+  const { params } = request
+  const playback = useExcerptPlayback(PLAYBACK_KEY)
+  const [positionMs, setPositionMs] = useState(0)
+  const positions = getPreviewPositions(source.durationMs, params.speed)
+  const range = getPreviewRange(positionMs, source.durationMs, params.speed)
+  const isActive = playback.status === 'preparing' || playback.status === 'playing'
+  const playPreview = (): void => playback.play({ ...request, sources: [source] }, range)
+
+  useSettledChange(JSON.stringify([params, range]), () => {
+    if (isActive) playPreview()
+  })
+
+  return (
+    <View style={styles.preview}>
+      <Button
+        variant="outlined"
+        label={isActive ? 'Stop preview' : 'Preview'}
+        icon={isActive ? 'stop' : 'play'}
+        isBusy={playback.status === 'preparing'}
+        onPress={isActive ? playback.stop : playPreview}
+      />
+      {positions.max > 0 && (
+        <ValueSlider
+          label="Preview from"
+          caption="inline"
+          range={positions}
+          value={Math.min(positionMs, positions.max)}
+          formatValue={() => formatDuration(range.startMs)}
+          onChange={setPositionMs}
+        />
+      )}
+      {request.sources.length > 1 && (
+        <Text variant="detail" isCentered numberOfLines={1}>
+          Plays “{splitFileName(source.originalName).baseName}”
+        </Text>
+      )}
+    </View>
+  )
+}
+
+/** Plays an excerpt of the first file as the job would render it, and follows each change. */
+export function PreviewControls({ request }: { request: JobRequest }): ReactElement | null {
+  const [source] = getAudioSources(request)
+  return source ? <SourcePreview request={request} source={source} /> : null
+}
+
+const styles = StyleSheet.create({
+  preview: { marginTop: METRICS.gap / 2, gap: 2 },
+})

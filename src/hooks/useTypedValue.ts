@@ -1,0 +1,40 @@
+import { useState } from 'react'
+
+export interface TypedValue {
+  text: string
+  isInvalid: boolean
+  setText: (text: string) => void
+  /** Replaces valid text with the formatted value. Invalid text stays, so that it can be fixed. */
+  finishTyping: () => void
+}
+
+interface TypedValueOptions {
+  value: number
+  formatValue: (value: number) => string
+  parseValue: (text: string) => number | null
+  onChange: (value: number) => void
+}
+
+/**
+ * The text of a field whose value other controls also change. Every valid keystroke is committed,
+ * so Run needs no blur first. A change from another control discards the typed text.
+ */
+export function useTypedValue(options: TypedValueOptions): TypedValue {
+  const { value, formatValue, parseValue, onChange } = options
+  const [typed, setTyped] = useState<{ text: string; value: number } | null>(null)
+  if (typed !== null && typed.value !== value) setTyped(null)
+  const isInvalid = typed !== null && parseValue(typed.text) === null
+
+  return {
+    text: typed?.text ?? formatValue(value),
+    isInvalid,
+    setText(text) {
+      const parsedValue = parseValue(text)
+      setTyped({ text, value: parsedValue ?? value })
+      if (parsedValue !== null) onChange(parsedValue)
+    },
+    finishTyping() {
+      if (!isInvalid) setTyped(null)
+    },
+  }
+}
