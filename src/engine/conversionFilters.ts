@@ -22,7 +22,6 @@ function createPanFilter({ channelCount, channelLayout }: AudioSource, isMono: b
     (selected.length > 0 ? selected : indexes).map(index => `c${index}`).join('+')
 
   if (isMono) return `pan=mono|c0<${joinChannels(indexes)}`
-  if (channelCount === 2) return 'pan=stereo|c0=c0|c1=c1'
   const left = joinChannels(indexes.filter(index => !names[index]?.endsWith('R')))
   const right = joinChannels(indexes.filter(index => !names[index]?.endsWith('L')))
   return `pan=stereo|c0<${left}|c1<${right}`
@@ -31,6 +30,7 @@ function createPanFilter({ channelCount, channelLayout }: AudioSource, isMono: b
 function createChannelFilters(source: AudioSource, channelCount: number): string[] {
   const channelLayout = selectChannelLayout(channelCount, source.channelLayout)
   if (channelLayout === source.channelLayout) return []
+  if (channelCount === source.channelCount) return ['channelmap=0|1:stereo']
   // The resampler's own upmix of mono loses 3 dB.
   if (source.channelCount === 1 || !isStandardLayout(source.channelLayout)) {
     return [createPanFilter(source, channelCount === 1)]

@@ -4,21 +4,18 @@ import type { DecodeInput } from './NativeTranscoder'
 
 const MAX_MISSING_MS = 1000
 const MAX_MISSING_RATIO = 0.02
-/** A few skipped packets can shorten a range that the file covers. */
-const RANGE_TOLERANCE_MS = 100
 
 /** Decoders report no error for a truncated file, so its decoded length is the evidence. */
 export function checkDecodedDuration(
   { exactDurationMs, isDurationReliable }: AudioSource,
-  { startMs, endMs }: DecodeInput,
+  { startMs, endMs = exactDurationMs }: DecodeInput,
   decodedDurationMs: number,
 ): void {
-  const decodedEndMs = startMs + decodedDurationMs
-  const isRangeComplete = endMs !== undefined && decodedEndMs > endMs - RANGE_TOLERANCE_MS
-  if (isRangeComplete || !isDurationReliable) return
-  const missingMs = exactDurationMs - decodedEndMs
-  if (missingMs > MAX_MISSING_MS && missingMs > exactDurationMs * MAX_MISSING_RATIO) {
-    const message = `decoding ended at ${decodedEndMs} ms of a declared ${exactDurationMs} ms`
+  const expectedDurationMs = endMs - startMs
+  const toleranceMs = Math.max(MAX_MISSING_MS, expectedDurationMs * MAX_MISSING_RATIO)
+  const isShort = isDurationReliable && expectedDurationMs - decodedDurationMs > toleranceMs
+  if (isShort || decodedDurationMs === 0) {
+    const message = `decodedDurationMs (${decodedDurationMs}) is short of ${expectedDurationMs}`
     throw new AppError('damaged_file', message)
   }
 }

@@ -8,12 +8,15 @@ interface Attempt {
   gainDb: number
   /** Of the encoded file. */
   peakDbfs: number
-  result: TranscodeResult
 }
 
-const TOLERANCE_DB = 0.05
-const MAX_ATTEMPT_COUNT = 8
-/** The encoded peak is erratic, so each attempt that still clips aims this much lower. */
+const TOLERANCE_DB = 0.04
+const MIN_ACCEPTABLE_PEAK_DBFS = -2
+const USUAL_ATTEMPT_COUNT = 2
+/** An encode of a short file takes a moment, so a near miss is worth more of them. */
+const SHORT_FILE = { maxDurationMs: 30_000, attemptCount: 6 }
+const MAX_ATTEMPT_COUNT = 12
+/** The encoded peak is erratic, so each extra attempt aims this much lower than the one before. */
 const BACKOFF_DB = 0.2
 /** LAME attenuates its input by up to 0.45 dB, so the corrected input can exceed 0 dBFS. */
 const LOSSY_CLAMP_AMPLITUDE = 2
@@ -22,34 +25,37 @@ function getErrorDb({ peakDbfs }: Attempt): number {
   return Math.abs(peakDbfs - NORMALIZE_TARGET_DBFS)
 }
 
-function isUnclipped({ peakDbfs }: Attempt): boolean {
-  return peakDbfs <= 0
+function findBestAttempt(attempts: Attempt[]): Attempt | undefined {
+  return attempts
+    .filter(({ peakDbfs }) => peakDbfs >= MIN_ACCEPTABLE_PEAK_DBFS && peakDbfs <= 0)
+    .sort((a, b) => getErrorDb(a) - getErrorDb(b))[0]
 }
 
 /** A lossy encoder moves the peak, so the encoded file is measured and the gain corrected. */
-async function writeCorrectedOutput(renderer: Renderer, gainDb: number): Promise<TranscodeResult> {
-  const writeOutput = (attemptGainDb: number): Promise<TranscodeResult> =>
-    renderer.writeOutput(createGainFilters(attemptGainDb), LOSSY_CLAMP_AMPLITUDE)
+async function writeCorrectedOutput(
+  renderer: Renderer,
+  initialGainDb: number,
+): Promise<TranscodeResult> {
+  const writeOutput = (gainDb: number): Promise<TranscodeResult> =>
+    renderer.writeOutput(createGainFilters(gainDb), LOSSY_CLAMP_AMPLITUDE)
+  const isShort = renderer.durationMs <= SHORT_FILE.maxDurationMs
+  const plannedCount = isShort ? SHORT_FILE.attemptCount : USUAL_ATTEMPT_COUNT
 
-  async function makeAttempt(attemptGainDb: number): Promise<Attempt> {
-    const result = await writeOutput(attemptGainDb)
+  const attempts: Attempt[] = []
+  let gainDb = initialGainDb
+  while (attempts.length < MAX_ATTEMPT_COUNT) {
+    const result = await writeOutput(gainDb)
     const { peakDbfs } = await renderer.measureOutput()
-    return { gainDb: attemptGainDb, peakDbfs, result }
+    attempts.push({ gainDb, peakDbfs })
+    const best = findBestAttempt(attempts)
+    if (best && (getErrorDb(best) <= TOLERANCE_DB || attempts.length >= plannedCount)) {
+      // Encoding is deterministic, so an earlier gain reproduces its file.
+      return best.gainDb === gainDb ? result : writeOutput(best.gainDb)
+    }
+    const extraCount = Math.max(attempts.length + 1 - plannedCount, 0)
+    gainDb += NORMALIZE_TARGET_DBFS - extraCount * BACKOFF_DB - peakDbfs
   }
-
-  const first = await makeAttempt(gainDb)
-  if (getErrorDb(first) <= TOLERANCE_DB) return first.result
-
-  let latest = first
-  for (let retryIndex = 0; retryIndex < MAX_ATTEMPT_COUNT - 1; retryIndex++) {
-    const aimDbfs = NORMALIZE_TARGET_DBFS - retryIndex * BACKOFF_DB
-    latest = await makeAttempt(latest.gainDb + aimDbfs - latest.peakDbfs)
-    const isLatestBest = isUnclipped(latest) && getErrorDb(latest) <= getErrorDb(first)
-    // Encoding is deterministic, so the first gain reproduces the first file.
-    if (isUnclipped(first) && !isLatestBest) return writeOutput(first.gainDb)
-    if (isUnclipped(latest)) return latest.result
-  }
-  throw new AppError('processing_failed', `peakDbfs (${latest.peakDbfs}) stays above 0`)
+  throw new AppError('processing_failed', `no peak is acceptable: ${JSON.stringify(attempts)}`)
 }
 
 export async function writeNormalizedOutput(renderer: Renderer): Promise<TranscodeResult> {

@@ -15,6 +15,7 @@ import { createTranscodePlan } from './transcodePlan'
 
 /** The passes from which a rendition is made. */
 export interface Renderer {
+  durationMs: number
   /** True when encoding moves the levels of a job's output, so that they need a measurement. */
   needsOutputMeasurement: boolean
   /** Measures the whole source as `levelFilters` leave it. Rejects for a silent source. */
@@ -40,6 +41,7 @@ export function createRenderer(
   const needsOutputMeasurement = hasTargetLevel && isLossyFormat(audio.format) && !isExcerpt
 
   return {
+    durationMs: audio.durationMs,
     needsOutputMeasurement,
 
     async measureSource(levelFilters) {

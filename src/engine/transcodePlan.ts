@@ -17,8 +17,13 @@ type ContainerSettings = Pick<
   'muxer' | 'muxerOptions' | 'tags' | 'cover' | 'chapters' | 'outputPath'
 >
 
-function createInputs(rendition: Rendition, sampleRateHz: number): DecodeInput[] {
+function createInputs(rendition: Rendition, singleSourceRateHz: number): DecodeInput[] {
   const { params, audio, source, appendedSources, selection, range } = rendition
+  // Resampling disturbs both ends of an input, so a merge reaches the output's rate after the joins.
+  const sampleRateHz =
+    appendedSources.length === 0
+      ? singleSourceRateHz
+      : Math.max(source.sampleRateHz, ...appendedSources.map(appended => appended.sampleRateHz))
   const format = { sampleRateHz, channelCount: audio.channelCount }
   const fade = createFadeStage(params, selection, range, source.sampleRateHz)
   const filters = [...fade.filters, ...createConversionFilters(source, format)]
