@@ -47,7 +47,7 @@ test('the notification shows the overall progress', async () => {
   expect(backgroundJob.update).toHaveBeenLastCalledWith({
     title: 'Converting',
     text: 'File 1 of 2',
-    progress: 0.12,
+    progress: 0.125,
   })
 })
 

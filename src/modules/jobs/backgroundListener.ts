@@ -13,7 +13,6 @@ function selectCurrentJob(state: RootState): Job | undefined {
   return selectRunningJob(state) ?? state.jobs.jobs.find(isActiveJob)
 }
 
-/** Progress is in whole percent, because Android drops notification updates that come too fast. */
 function selectStatus(state: RootState): BackgroundStatus | null {
   const job = selectCurrentJob(state)
   if (job === undefined) return null
@@ -21,7 +20,7 @@ function selectStatus(state: RootState): BackgroundStatus | null {
   return {
     title: TOOLS[job.tool].progressTitle,
     text: `File ${Math.max(startedCount, 1)} of ${job.items.length}`,
-    progress: Math.floor(selectJobProgress(state, job.id) * 100) / 100,
+    progress: selectJobProgress(state, job.id),
   }
 }
 
