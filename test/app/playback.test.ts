@@ -1,7 +1,12 @@
 import { selectNotice } from '@app/modules/noticesSlice'
 import { deleteOutputs, renameOutput } from '@app/modules/outputs/outputThunks'
 import { selectPlaybackStatus } from '@app/modules/playback/playbackSlice'
-import { playExcerpt, seekOutput, toggleOutput } from '@app/modules/playback/playbackThunks'
+import {
+  playExcerpt,
+  seekOutput,
+  stopPlayback,
+  toggleOutput,
+} from '@app/modules/playback/playbackThunks'
 import { selectJobRequest } from '@app/modules/sourceFiles/sourceFilesSlice'
 import { createUserFile } from '@test/fakes/createFakeServices'
 import { flushPromises, launchFakeApp, type FakeApp } from '@test/fakes/launchFakeApp'
@@ -106,4 +111,75 @@ test('playback that starts while an output is being renamed is stopped', async (
   })
   await app.dispatch(renameOutput(outputId, 'other'))
   expect(app.services.audioPlayer.loadedUri).toBeNull()
+})
+
+describe('an excerpt of 3 hours', () => {
+  let renderExcerpt
+  const listRenderedRanges = () => renderExcerpt.mock.calls.map(([, range]) => range)
+
+  async function endChunk() {
+    app.services.audioPlayer.emitStatus({ state: 'ended' })
+    await flushPromises()
+  }
+
+  beforeEach(async () => {
+    const durationMs = 3 * 3_600_000
+    await app.prepareDraft('trim', [
+      createUserFile(app.services, 'talk.wav', { media: { durationMs } }),
+    ])
+    renderExcerpt = jest.spyOn(app.services.audioEngine, 'renderExcerpt')
+    const request = selectJobRequest(app.getState())
+    await app.dispatch(playExcerpt('selection', request, { startMs: 5000, endMs: durationMs }))
+    await flushPromises()
+  })
+
+  it('plays its first minute while the next chunk is rendered', () => {
+    expect(app.services.audioPlayer.loadedUri).toBe(renderExcerpt.mock.calls[0][0].outputUri)
+    expect(listRenderedRanges()).toEqual([
+      { startMs: 5000, endMs: 65_000 },
+      { startMs: 65_000, endMs: 365_000 },
+    ])
+  })
+
+  it('continues with the next chunk when one ends', async () => {
+    await endChunk()
+    expect(app.services.audioPlayer.loadedUri).toBe(renderExcerpt.mock.calls[1][0].outputUri)
+    expect(app.services.audioPlayer.status).toEqual({ state: 'playing', positionMs: 0 })
+  })
+
+  it('reports positions from the start of the excerpt', async () => {
+    await endChunk()
+    app.services.audioPlayer.emitStatus({ positionMs: 2000 })
+    expect(app.getState().playback.positionMs).toBe(62_000)
+  })
+
+  it('keeps only the playing chunk and the next one', async () => {
+    for (let count = 0; count < 3; count++) await endChunk()
+    expect(listCopies()).toHaveLength(2)
+    expect(app.services.fileStore.files.has(app.services.audioPlayer.loadedUri)).toBe(true)
+  })
+
+  it('deletes both chunks when another sound is rendered', async () => {
+    const request = selectJobRequest(app.getState())
+    await app.dispatch(playExcerpt('selection', request, { startMs: 0, endMs: 2000 }))
+    expect(listCopies()).toHaveLength(1)
+  })
+
+  it('does not start a chunk that is rendered after a stop', async () => {
+    app.services.audioEngine.isSlow = true
+    await endChunk()
+    await endChunk()
+    await app.dispatch(stopPlayback())
+    app.services.audioEngine.resumeFullSpeed()
+    await flushPromises()
+    expect(app.services.audioPlayer.loadedUri).toBeNull()
+  })
+
+  it('reports a chunk that failed to render when it is due', async () => {
+    renderExcerpt.mockRejectedValue(new Error('render failed'))
+    await endChunk()
+    expect(getStatus('selection')).toBe('playing')
+    await endChunk()
+    expect(selectNotice(app.getState())).toBe("This file couldn't be played.")
+  })
 })

@@ -14,30 +14,41 @@ export interface RenderedFile {
   /** An output's id, or an excerpt's serialized request. */
   cacheKey: string
   uri: string
+  /** The excerpt's chunk before this one, which the player can still be reading. */
+  previousChunkUri?: string
+}
+
+interface RenderRequest {
+  cacheKey: string
+  request: ItemRequest
+  range: TimeRange
+  /** True when the cached file is playing, and must outlive this render. */
+  followsCachedFile: boolean
 }
 
 export function deleteRenderedFile(): AppThunk {
   return (_, __, { fileStore, playbackSession }) => {
-    const uris = playbackSession.renderedFile ? [playbackSession.renderedFile.uri] : []
+    const { uri, previousChunkUri } = playbackSession.renderedFile ?? {}
     playbackSession.renderedFile = null
-    return deleteWorkingFiles(fileStore, uris)
+    return deleteWorkingFiles(fileStore, [uri ?? [], previousChunkUri ?? []].flat())
   }
 }
 
-/** Renders for the player. The cache holds one file, the latest. Resolves with its URI. */
+/** Renders for the player. The cache holds the latest file. Resolves with its URI. */
 function renderFile(
-  cacheKey: string,
-  request: ItemRequest,
-  range: TimeRange,
+  { cacheKey, request, range, followsCachedFile }: RenderRequest,
   signal: AbortSignal,
 ): AppThunk<Promise<string>> {
   return async (dispatch, _, { audioEngine, fileStore, generateUuid, playbackSession }) => {
     const cached = playbackSession.renderedFile
     // The system can purge the cache directory at any time.
-    if (cached?.cacheKey === cacheKey && (await fileStore.getFileInfo(cached.uri)))
+    if (cached?.cacheKey === cacheKey && (await fileStore.getFileInfo(cached.uri))) {
       return cached.uri
+    }
     if (signal.aborted) throw new AppError('cancelled')
-    await dispatch(deleteRenderedFile())
+    if (!followsCachedFile) await dispatch(deleteRenderedFile())
+    else if (cached?.previousChunkUri)
+      await deleteWorkingFiles(fileStore, [cached.previousChunkUri])
     await fileStore.createDirectory('playback')
 
     const outputFormat = range.endMs - range.startMs > MAX_WAV_DURATION_MS ? 'm4a' : 'wav'
@@ -45,7 +56,7 @@ function renderFile(
     const { format } = resolveOutputAudio({ ...request, params })
     const uri = fileStore.getUri('playback', `${generateUuid()}.${format}`)
     const reportProgress = (renderProgress: number): void => {
-      if (!signal.aborted) dispatch(updatePlayback({ renderProgress }))
+      if (!signal.aborted && !followsCachedFile) dispatch(updatePlayback({ renderProgress }))
     }
     try {
       const item = { ...request, params, outputUri: uri }
@@ -55,18 +66,20 @@ function renderFile(
       await deleteWorkingFiles(fileStore, [uri])
       throw error
     }
-    playbackSession.renderedFile = { cacheKey, uri }
+    const previousChunkUri = followsCachedFile ? cached?.uri : undefined
+    playbackSession.renderedFile = { cacheKey, uri, previousChunkUri }
     return uri
   }
 }
 
-export function prepareExcerpt(
+export function prepareExcerptChunk(
   request: ItemRequest,
   range: TimeRange,
+  chunkIndex: number,
   signal: AbortSignal,
 ): AppThunk<Promise<string>> {
   const cacheKey = JSON.stringify([request.sources.map(({ id }) => id), request.params, range])
-  return renderFile(cacheKey, request, range, signal)
+  return renderFile({ cacheKey, request, range, followsCachedFile: chunkIndex > 0 }, signal)
 }
 
 /** Resolves with the output's URI, or with that of a copy if the player cannot handle it. */
@@ -82,6 +95,7 @@ export function prepareOutput(output: OutputFile, signal: AbortSignal): AppThunk
       params: NEUTRAL_PARAMS,
       sources: [{ ...media, ...file }],
     }
-    return dispatch(renderFile(id, request, { startMs: 0, endMs: media.durationMs }, signal))
+    const range = { startMs: 0, endMs: media.durationMs }
+    return dispatch(renderFile({ cacheKey: id, request, range, followsCachedFile: false }, signal))
   }
 }

@@ -1,5 +1,6 @@
 import type { TimeRange } from '@app/engine/AudioEngine'
 import { ERROR_MESSAGES, getErrorCode } from '@app/lib/errors'
+import { splitExcerpt } from '@app/lib/excerptChunks'
 import type { ItemRequest } from '@app/lib/models'
 import type { PlayerStatus } from '@app/services/AudioPlayer'
 import type { AppThunk } from '@app/store'
@@ -7,7 +8,7 @@ import { showNotice } from '../noticesSlice'
 import { selectOutput } from '../outputs/outputsSlice'
 import {
   deleteRenderedFile,
-  prepareExcerpt,
+  prepareExcerptChunk,
   prepareOutput,
   type RenderedFile,
 } from './playableFiles'
@@ -41,44 +42,91 @@ function failPlayback(error?: unknown): AppThunk {
   }
 }
 
-function startPlayback(
-  key: string,
-  positionMs: number,
-  prepareFile: (signal: AbortSignal) => AppThunk<Promise<string>>,
+/** One of the files that play in sequence as one sound. */
+interface Chunk {
+  /** The chunk's start within that sound. */
+  offsetMs: number
+  prepareFile: (signal: AbortSignal) => AppThunk<Promise<string>>
+}
+
+/**
+ * Plays `chunk` once `preparedUri` resolves, and prepares the first of `laterChunks` meanwhile.
+ * Resolves when `chunk` has started.
+ */
+function playChunk(
+  chunk: Chunk,
+  preparedUri: Promise<string>,
+  laterChunks: Chunk[],
+  signal: AbortSignal,
 ): AppThunk {
-  return async (dispatch, getState, { audioPlayer, playbackSession }) => {
-    const previousStopped = dispatch(stopPlayback())
-    playbackSession.abortController = new AbortController()
-    const { signal } = playbackSession.abortController
-    dispatch(updatePlayback({ key, status: 'preparing', positionMs }))
-    const handleStatus = ({ state, positionMs }: PlayerStatus): void => {
+  return async (dispatch, getState, { audioPlayer }) => {
+    const [nextChunk, ...remainingChunks] = laterChunks
+    let playNextChunk: (() => Promise<void>) | null = null
+
+    function handleStatus({ state, positionMs }: PlayerStatus): void {
       if (signal.aborted) return
-      if (state === 'failed') void dispatch(failPlayback())
-      else dispatch(updatePlayback({ status: state, positionMs, renderProgress: null }))
+      if (state === 'failed') return void dispatch(failPlayback())
+      if (state === 'ended' && nextChunk) {
+        void playNextChunk?.()
+        playNextChunk = null
+        return
+      }
+      const changes = { status: state, positionMs: chunk.offsetMs + positionMs }
+      dispatch(updatePlayback({ ...changes, renderProgress: null }))
     }
+
     try {
-      await previousStopped
-      const uri = await dispatch(prepareFile(signal))
+      const uri = await preparedUri
+      if (signal.aborted) return
       // A seek during the preparation has moved the position.
-      const startMs = getState().playback.positionMs
-      if (!signal.aborted) await audioPlayer.playFile(uri, startMs, handleStatus)
+      const startMs = getState().playback.positionMs - chunk.offsetMs
+      await audioPlayer.playFile(uri, startMs, handleStatus)
+      if (!nextChunk) return
+      const nextUri = dispatch(nextChunk.prepareFile(signal))
+      // A failure is reported when that chunk is due.
+      nextUri.catch(() => undefined)
+      playNextChunk = () => {
+        dispatch(updatePlayback({ status: 'preparing', positionMs: nextChunk.offsetMs }))
+        return dispatch(playChunk(nextChunk, nextUri, remainingChunks, signal))
+      }
     } catch (error) {
       if (!signal.aborted) await dispatch(failPlayback(error))
     }
   }
 }
 
-function playOutput(outputId: string, positionMs: number): AppThunk {
-  return async (dispatch, getState) => {
-    const output = selectOutput(getState(), outputId)
-    if (output)
-      await dispatch(startPlayback(outputId, positionMs, signal => prepareOutput(output, signal)))
+function startPlayback(
+  key: string,
+  positionMs: number,
+  [chunk, ...laterChunks]: Chunk[],
+): AppThunk {
+  return async (dispatch, _, { playbackSession }) => {
+    const previousStopped = dispatch(stopPlayback())
+    if (!chunk) return previousStopped
+    playbackSession.abortController = new AbortController()
+    const { signal } = playbackSession.abortController
+    dispatch(updatePlayback({ key, status: 'preparing', positionMs }))
+    const preparedUri = previousStopped.then(() => dispatch(chunk.prepareFile(signal)))
+    await dispatch(playChunk(chunk, preparedUri, laterChunks, signal))
   }
 }
 
-/** Plays `range` of the request's only source as the job would render it. */
+function playOutput(outputId: string, positionMs: number): AppThunk {
+  return async (dispatch, getState) => {
+    const output = selectOutput(getState(), outputId)
+    if (!output) return
+    const chunk: Chunk = { offsetMs: 0, prepareFile: signal => prepareOutput(output, signal) }
+    await dispatch(startPlayback(outputId, positionMs, [chunk]))
+  }
+}
+
+/** Plays `range` of the request's only source as the job would render it, a chunk at a time. */
 export function playExcerpt(key: string, request: ItemRequest, range: TimeRange): AppThunk {
-  return startPlayback(key, 0, signal => prepareExcerpt(request, range, signal))
+  const chunks = splitExcerpt(range).map((chunkRange, index): Chunk => ({
+    offsetMs: (chunkRange.startMs - range.startMs) / request.params.speed,
+    prepareFile: signal => prepareExcerptChunk(request, chunkRange, index, signal),
+  }))
+  return startPlayback(key, 0, chunks)
 }
 
 /** Pauses what is playing, and abandons what is still being prepared. */
