@@ -6,7 +6,7 @@ import { findLimiterWarning } from '@app/lib/optionLabels'
 import { getAudioSources } from '@app/lib/sourceLists'
 import { createThemedStyles, METRICS, TEXT_STYLES } from '@app/theme'
 import type { ReactElement } from 'react'
-import { Platform } from 'react-native'
+import { Platform, View } from 'react-native'
 import { Note } from '../Note'
 import { Text } from '../Text'
 import { Stepper } from './Stepper'
@@ -18,8 +18,8 @@ import { ValueSlider } from './ValueSlider'
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation'
 
 function describeGain(gainDb: number): string {
-  if (gainDb === 0) return 'dB, the original volume'
-  return gainDb > 0 ? 'dB louder' : 'dB quieter'
+  if (gainDb === 0) return 'Original volume'
+  return `${Math.abs(gainDb)} dB ${gainDb > 0 ? 'louder' : 'quieter'}`
 }
 
 export function GainControls({
@@ -38,24 +38,35 @@ export function GainControls({
   }
   return (
     <>
-      <Stepper {...controlProps} subject="gain" isLarge>
-        <ValueInput
-          field={field}
-          aria-label="Gain in dB"
-          keyboardType={KEYBOARD_TYPE}
-          maxFontSizeMultiplier={1.2}
-          style={styles.input}
+      <View style={styles.controls}>
+        <Stepper {...controlProps} subject="gain" isLarge>
+          <ValueInput
+            field={field}
+            aria-label="Gain in dB"
+            keyboardType={KEYBOARD_TYPE}
+            maxFontSizeMultiplier={1.2}
+            style={styles.input}
+          />
+          <Text
+            aria-hidden
+            variant="label"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.2}
+            style={styles.unit}
+          >
+            dB
+          </Text>
+        </Stepper>
+        <Text variant="detail" isCentered style={styles.caption}>
+          {describeGain(gainDb)}
+        </Text>
+        <ValueSlider
+          {...controlProps}
+          label="Gain"
+          caption="limits"
+          formatValue={value => `${formatSignedNumber(value)} dB`}
         />
-      </Stepper>
-      <Text variant="detail" isCentered>
-        {describeGain(gainDb)}
-      </Text>
-      <ValueSlider
-        {...controlProps}
-        label="Gain"
-        caption="limits"
-        formatValue={value => `${formatSignedNumber(value)} dB`}
-      />
+      </View>
       {warning !== null && <Note tone="warning" text={warning} />}
       {peakAmplitude === null && gainDb > 0 && <Note text="Peaks above 0 dBFS are limited." />}
     </>
@@ -63,15 +74,20 @@ export function GainControls({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  controls: { marginTop: METRICS.gap },
+  caption: { marginTop: 8 },
+  unit: { position: 'absolute', right: 10, bottom: 8, pointerEvents: 'none' },
   input: {
     ...TEXT_STYLES.figure,
     // A line height misplaces the text of an iOS field.
     lineHeight: undefined,
-    height: 72,
+    height: 68,
     padding: 0,
+    paddingTop: 6,
     textAlign: 'center',
     color: colors.primary,
+    borderWidth: 1,
+    borderColor: colors.waveform,
     borderRadius: METRICS.controlRadius,
-    backgroundColor: colors.control,
   },
 }))

@@ -43,17 +43,19 @@ function SourcePreview({ request, source }: SourcePreviewProps): ReactElement {
         onPress={isActive ? playback.stop : playPreview}
       />
       {positions.max > 0 && (
-        <ValueSlider
-          label="Preview from"
-          caption="inline"
-          range={positions}
-          value={Math.min(positionMs, positions.max)}
-          formatValue={() => formatDuration(range.startMs)}
-          onChange={setPositionMs}
-        />
+        <View style={styles.position}>
+          <ValueSlider
+            label="Preview from"
+            caption="inline"
+            range={positions}
+            value={Math.min(positionMs, positions.max)}
+            formatValue={() => formatDuration(range.startMs)}
+            onChange={setPositionMs}
+          />
+        </View>
       )}
       {request.sources.length > 1 && (
-        <Text variant="detail" isCentered numberOfLines={1}>
+        <Text variant="detail" isCentered numberOfLines={1} style={styles.name}>
           Plays “{splitFileName(source.originalName).baseName}”
         </Text>
       )}
@@ -69,4 +71,7 @@ export function PreviewControls({ request }: { request: JobRequest }): ReactElem
 
 const styles = StyleSheet.create({
   preview: { marginTop: METRICS.gap / 2, gap: 2 },
+  name: { marginTop: 4 },
+  // The slider's touch target already leaves space under its track.
+  position: { marginBottom: -METRICS.gap },
 })

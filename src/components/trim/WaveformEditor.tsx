@@ -26,7 +26,7 @@ interface WaveformEditorProps extends WaveformListeners {
 }
 
 /** The waveform takes the height that the rest of the screen leaves, within these limits. */
-const OTHER_CONTENT_HEIGHT = 670
+const OTHER_CONTENT_HEIGHT = 684
 const MIN_HEIGHT = 112
 const MAX_HEIGHT = 320
 

@@ -1,5 +1,11 @@
 import { useServices } from '@app/hooks/useServices'
-import { findEdgeAt, moveEdge, snapTime, type SelectionEdge } from '@app/lib/trimSelection'
+import {
+  findEdgeAt,
+  moveEdge,
+  snapTime,
+  type Selection,
+  type SelectionEdge,
+} from '@app/lib/trimSelection'
 import {
   convertTimeToX,
   convertXToTime,
@@ -20,7 +26,15 @@ interface HandleDrag {
   /** Returns false if no handle is within reach of `x`. */
   start: (x: number) => boolean
   move: (x: number) => void
-  end: () => void
+  /** A drag that is interrupted, as by the second finger of a pinch, is undone. */
+  end: (isCompleted: boolean) => void
+}
+
+interface Drag {
+  edge: SelectionEdge
+  /** The distance from the finger to the edge, which the drag preserves. */
+  offsetX: number
+  initialSelection: Selection
 }
 
 /** Snaps that follow each other faster would feel like a continuous vibration. */
@@ -30,8 +44,8 @@ const MIN_HAPTIC_INTERVAL_MS = 70
 export function useHandleDrag(timeline: Timeline, listeners: HandleDragListeners): HandleDrag {
   const { durationMs, selection, viewport, viewStartMs } = timeline
   const { haptics } = useServices()
-  /** `offsetX` is the distance from the finger to the edge, which a drag preserves. */
-  const drag = useSharedValue<{ edge: SelectionEdge; offsetX: number } | null>(null)
+
+  const drag = useSharedValue<Drag | null>(null)
   const edgeX = useSharedValue(0)
   const lastHapticTimeMs = useSharedValue(0)
 
@@ -83,7 +97,7 @@ export function useHandleDrag(timeline: Timeline, listeners: HandleDragListeners
     const edge = findEdgeAt(selection.get(), viewport.get(), x)
     if (edge === null) return false
     edgeX.set(convertTimeToX(viewport.get(), selection.get()[edge]))
-    drag.set({ edge, offsetX: edgeX.get() - x })
+    drag.set({ edge, offsetX: edgeX.get() - x, initialSelection: selection.get() })
     scheduleOnRN(notifyStart, edge)
     return true
   }
@@ -96,12 +110,13 @@ export function useHandleDrag(timeline: Timeline, listeners: HandleDragListeners
     placeEdge(current.edge, viewport.get())
   }
 
-  const end = (): void => {
+  const end = (isCompleted: boolean): void => {
     'worklet'
-    const edge = drag.get()?.edge
-    if (edge === undefined) return
+    const current = drag.get()
+    if (current === null) return
     drag.set(null)
-    scheduleOnRN(notifyEnd, edge, selection.get()[edge])
+    if (!isCompleted) selection.set(current.initialSelection)
+    scheduleOnRN(notifyEnd, current.edge, selection.get()[current.edge])
   }
 
   return { start, move, end }

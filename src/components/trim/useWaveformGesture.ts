@@ -65,14 +65,14 @@ export function useWaveformGesture(
       const velocity = (-velocityX / width) * spanMs
       viewStartMs.set(withDecay({ velocity, clamp: [0, durationMs - spanMs] }))
     })
-    .onFinalize(() => {
-      handleDrag.end()
+    .onFinalize((_, isSuccess) => {
+      handleDrag.end(isSuccess)
       if (mode.get() !== 'pinch') mode.set(null)
     })
 
   const pinch = Gesture.Pinch()
     .onStart(({ focalX, scale }) => {
-      handleDrag.end()
+      handleDrag.end(false)
       mode.set('pinch')
       setAnchor(focalX - TRACK_INSET)
       // The fingers have already moved when the gesture is recognized.

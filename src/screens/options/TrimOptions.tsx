@@ -117,6 +117,7 @@ function TrimEditor({
       <RowGroup>
         <FadeRow
           fades={params}
+          playback={playback}
           selectedMs={selection.endMs - selection.startMs}
           onChange={(fade, fadeMs) => {
             beginEdit(fade === 'fadeInMs' ? 'startMs' : 'endMs')
