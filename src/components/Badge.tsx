@@ -9,7 +9,7 @@ import { Text } from './Text'
 const TONE_BACKGROUNDS = {
   primary: 'control',
   secondaryText: 'control',
-  success: 'control',
+  success: 'successContainer',
   warning: 'warningContainer',
   error: 'errorContainer',
 } as const
@@ -19,22 +19,26 @@ export type BadgeTone = keyof typeof TONE_BACKGROUNDS
 interface IconBadgeProps {
   icon: IconName
   tone?: BadgeTone
-  isRound?: boolean
+  shape?: 'tile' | 'circle' | 'largeCircle'
 }
 
-export function IconBadge({ icon, tone = 'primary', isRound }: IconBadgeProps): ReactElement {
+export function IconBadge({
+  icon,
+  tone = 'primary',
+  shape = 'tile',
+}: IconBadgeProps): ReactElement {
   const styles = useStyles()
   const backgroundColor = useAppTheme().colors[TONE_BACKGROUNDS[tone]]
   return (
-    <View style={[styles.badge, isRound && styles.round, { backgroundColor }]}>
-      <Icon name={icon} size={22} color={tone} />
+    <View style={[styles.tile, styles[shape], { backgroundColor }]}>
+      <Icon name={icon} size={shape === 'largeCircle' ? 42 : 22} color={tone} />
     </View>
   )
 }
 
 export function FormatBadge({ format }: { format: string }): ReactElement {
   return (
-    <View style={useStyles().badge}>
+    <View style={useStyles().tile}>
       <Text
         variant="badge"
         color="primary"
@@ -51,14 +55,14 @@ export function FormatBadge({ format }: { format: string }): ReactElement {
 export function SpinnerBadge(): ReactElement {
   const { colors } = useAppTheme()
   return (
-    <View aria-hidden style={useStyles().badge}>
+    <View aria-hidden style={useStyles().tile}>
       <ActivityIndicator color={colors.primary} />
     </View>
   )
 }
 
 const useStyles = createThemedStyles(colors => ({
-  badge: {
+  tile: {
     width: 40,
     height: 40,
     alignItems: 'center',
@@ -66,5 +70,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: METRICS.controlRadius,
     backgroundColor: colors.control,
   },
-  round: { borderRadius: 20 },
+  circle: { borderRadius: 20 },
+  largeCircle: { width: 80, height: 80, borderRadius: 40 },
 }))

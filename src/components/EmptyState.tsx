@@ -34,7 +34,7 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps):
           )}
         </View>
       )}
-      <Text role="heading" variant="title" isCentered>
+      <Text role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </Text>
       {message !== undefined && (
@@ -66,6 +66,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: 66,
     backgroundColor: colors.card,
   },
+  title: { maxWidth: 270 },
   motif: { width: 78 },
   actions: { minWidth: 200, gap: METRICS.gap, marginTop: METRICS.pagePadding },
 }))

@@ -9,7 +9,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {})
@@ -46,10 +46,7 @@ export function Overlay({ label, isOpen, onClose, children }: OverlayProps): Rea
   useEffect(() => {
     if (!isOpen) return
     setOverlayCount(count => count + 1)
-    return () => {
-      setOverlayCount(count => count - 1)
-      Keyboard.dismiss()
-    }
+    return () => setOverlayCount(count => count - 1)
   }, [isOpen, setOverlayCount])
 
   return (

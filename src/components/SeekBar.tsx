@@ -40,6 +40,7 @@ export function SeekBar({ peaks, durationMs, positionMs, onSeek }: SeekBarProps)
     .onEnd(({ x }, isSuccess) => isSuccess && seekToFraction(x / width))
     .onFinalize(() => setDraggedFraction(null))
   const tap = Gesture.Tap()
+    .withTestId('seek-tap')
     .runOnJS(true)
     .onEnd(({ x }, isSuccess) => isSuccess && seekToFraction(x / width))
 

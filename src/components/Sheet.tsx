@@ -6,7 +6,14 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './IconButton'
@@ -61,6 +68,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const [shownProps, setShownProps] = useState<SheetProps | null>(null)
   if (isOpen && shownProps !== props) setShownProps(props)
 
+  // The library calls the handlers that it had when an animation started.
+  const latestProps = useRef(props)
+  useLayoutEffect(() => {
+    latestProps.current = props
+  })
+
   useEffect(() => {
     if (!isOpen) return sheetRef.current?.close()
     Keyboard.dismiss()
@@ -69,7 +82,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   function handleClosed(): void {
     setShownProps(null)
-    if (isOpen) onClose()
+    if (latestProps.current.isOpen) latestProps.current.onClose()
+  }
+
+  // The library ignores `close` until it has measured the sheet.
+  function handleSettled(index: number): void {
+    if (index >= 0 && !latestProps.current.isOpen) sheetRef.current?.close()
   }
 
   if (shownProps === null) return null
@@ -79,6 +97,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
       <BottomSheet
         ref={sheetRef}
         onClose={handleClosed}
+        onChange={handleSettled}
         enablePanDownToClose
         // Horizontal drags belong to the sliders in the sheet.
         activeOffsetY={[-10, 10]}

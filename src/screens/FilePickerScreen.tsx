@@ -38,7 +38,7 @@ function getEmptyText(tool: ToolId): { title: string; message: string } {
   const countText = minFileCount > 1 ? `${minFileCount} to` : 'Up to'
   return {
     title: 'Pick your audio',
-    message: `${countText} ${maxFileCount} files at once. Your originals stay as they are.`,
+    message: `${countText} ${maxFileCount} files at once.\nYour originals stay as they are.`,
   }
 }
 

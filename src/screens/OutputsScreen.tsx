@@ -22,7 +22,7 @@ import type { ScreenProps } from '@app/navigation/routes'
 import { useIsFocused } from '@react-navigation/native'
 import { useMemo, useState, type ReactElement } from 'react'
 
-const STORAGE_NOTE = 'Outputs live only in this app. Save them to keep a copy.'
+const STORAGE_NOTE = 'Outputs live only in this app. Save to keep a copy.'
 
 export function OutputsScreen({ navigation }: ScreenProps<'Outputs'>): ReactElement {
   const dispatch = useAppDispatch()

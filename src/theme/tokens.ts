@@ -19,6 +19,7 @@ export const LIGHT_COLORS = {
   warning: '#8A4F00',
   warningContainer: '#FDF0DB',
   success: '#1E7A4C',
+  successContainer: '#DDF3E6',
   scrim: '#041A1E99',
 }
 
@@ -44,6 +45,7 @@ export const DARK_COLORS: Colors = {
   warning: '#FFC57A',
   warningContainer: '#3A2C16',
   success: '#7BD8A4',
+  successContainer: '#1B3B2B',
   scrim: '#000000B3',
 }
 

@@ -12,10 +12,16 @@ jest.mock('react-native-safe-area-context', () => {
   return require('react-native-safe-area-context/jest/mock').default
 })
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}))
+jest.mock('@gorhom/bottom-sheet', () => {
+  const mock = require('@gorhom/bottom-sheet/mock')
+  class BottomSheet extends mock.default {
+    // Like the real sheet, it later calls the `onClose` that it had when it started to close.
+    close() {
+      void Promise.resolve().then(this.props.onClose)
+    }
+  }
+  return { ...mock, __esModule: true, default: BottomSheet }
+})
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const listLayout = { x: 0, y: 0, width: 390, height: 844 }

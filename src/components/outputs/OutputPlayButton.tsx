@@ -21,7 +21,7 @@ export function OutputPlayButton({ output }: { output: OutputFile }): ReactEleme
     <PlayButton
       state={BUTTON_STATES[status]}
       subject={getOutputTitle(output)}
-      onPress={() => dispatch(toggleOutput(output.id))}
+      onPress={() => void dispatch(toggleOutput(output.id))}
     />
   )
 }

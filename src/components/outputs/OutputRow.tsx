@@ -29,7 +29,7 @@ export function OutputRow({
   const dispatch = useAppDispatch()
   return (
     <View>
-      <TouchArea onPress={() => dispatch(toggleOutput(output.id))} onLongPress={onLongPress}>
+      <TouchArea onPress={() => void dispatch(toggleOutput(output.id))} onLongPress={onLongPress}>
         <Row
           title={getOutputTitle(output)}
           detail={detail}

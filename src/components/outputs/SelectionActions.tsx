@@ -41,7 +41,7 @@ export function SelectionActions({ outputIds, onFinish }: SelectionActionsProps)
       <Button
         label={progressLabel ?? 'Save to…'}
         disabled={outputIds.length === 0}
-        onPress={saveSelection}
+        onPress={() => void saveSelection()}
         style={styles.button}
       />
       <ReuseSheet outputIds={outputIds} isOpen={step === 'reuse'} onClose={() => setStep(null)} />

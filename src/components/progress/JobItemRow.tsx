@@ -54,7 +54,7 @@ export const JobItemRow = memo(function JobItemRow({ item }: { item: JobItem }):
       title={item.name}
       detail={item.errorMessage ?? (isProcessing ? `${label} · ${toPercent(progress)}%` : label)}
       detailColor={item.state === 'error' ? 'error' : 'secondaryText'}
-      leading={<IconBadge icon={icon} tone={tone} isRound />}
+      leading={<IconBadge icon={icon} tone={tone} shape="circle" />}
     >
       {(isProcessing || item.state === 'pending') && (
         <ProgressBar label={`Progress of ${item.name}`} progress={progress} />

@@ -5,19 +5,17 @@ import type { Job } from '@app/lib/models'
 import { selectCanRetry } from '@app/modules/jobs/jobSelectors'
 import { retryFailedItems } from '@app/modules/jobs/jobThunks'
 import { summarizeJob } from '@app/modules/jobs/jobTransitions'
-import { useAppTheme } from '@app/theme'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { IconBadge } from '../Badge'
 import { Button } from '../Button'
 import { Card } from '../Card'
-import { Icon } from '../Icon'
 import { Note } from '../Note'
 import { Text } from '../Text'
 import { describeOutcome, wasInterrupted } from './jobStatus'
 
 /** The card of a finished job, and the notes that apply to it. */
 export function JobSummary({ job }: { job: Job }): ReactElement {
-  const { colors } = useAppTheme()
   const dispatch = useAppDispatch()
   const canRetry = useAppSelector(state => selectCanRetry(state, job.id))
   const { title, icon, tone } = describeOutcome(job)
@@ -26,9 +24,7 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
   return (
     <>
       <Card style={styles.card}>
-        <View style={[styles.circle, { backgroundColor: colors[tone] }]}>
-          <Icon name={icon} size={40} color="card" />
-        </View>
+        <IconBadge icon={icon} tone={tone} shape="largeCircle" />
         <View>
           <Text role="heading" variant="title" isCentered>
             {title}
@@ -65,12 +61,5 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingTop: 24, paddingBottom: 18 },
-  circle: {
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 36,
-  },
   retry: { minWidth: 200, marginTop: 4 },
 })

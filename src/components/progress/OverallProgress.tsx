@@ -83,5 +83,5 @@ export function OverallProgress({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingTop: 24, paddingBottom: 18 },
+  card: { alignItems: 'center', gap: 14, paddingTop: 24, paddingBottom: 18 },
 })
