@@ -1,0 +1,3 @@
+import { describeMutations } from './describeMutations'
+
+describeMutations(96)
