@@ -1,5 +1,5 @@
 import type { AudioSource } from './audioSource'
-import { formatNumber } from './filters'
+import { createResampleFilter } from './filters'
 
 /** FFmpeg's names of the standard layouts, such as `quad` or `5.1(side)`, contain no space. */
 function isStandardLayout(channelLayout: string): boolean {
@@ -46,5 +46,5 @@ export function createConversionFilters(
 ): string[] {
   const filters = createChannelFilters(source, channelCount)
   if (sampleRateHz === source.sampleRateHz) return filters
-  return [...filters, `aresample=${formatNumber(sampleRateHz)}`]
+  return [...filters, createResampleFilter(sampleRateHz)]
 }

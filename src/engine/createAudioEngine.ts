@@ -1,5 +1,6 @@
 import type { JobParams } from '@app/lib/models'
 import type { AudioEngine, ProgressListener, RunResult } from './AudioEngine'
+import { writeCompressedOutput } from './compress'
 import { convertToAppError } from './engineErrors'
 import { createGainFilters } from './filters'
 import { createLevelCache } from './levelCache'
@@ -16,11 +17,14 @@ import { readWaveform } from './waveform'
 
 async function writeOutput(
   renderer: Renderer,
-  { volumeMode, gainDb, targetLufs }: JobParams,
+  { compressType, volumeMode, gainDb, targetLufs }: JobParams,
 ): Promise<{ result: TranscodeResult; wasLimited: boolean }> {
   if (volumeMode === 'loudness') return writeOutputAtLoudness(renderer, targetLufs)
   if (volumeMode === 'normalize') {
     return { result: await writeNormalizedOutput(renderer), wasLimited: false }
+  }
+  if (compressType !== null) {
+    return { result: await writeCompressedOutput(renderer), wasLimited: false }
   }
   const result = await renderer.writeOutput(createGainFilters(gainDb))
   // A lossy source can exceed 0 dBFS without any gain, which is not the user's doing.

@@ -8,24 +8,25 @@ type CodecSettings = Pick<EncoderSettings, 'codec' | 'sampleFormat' | 'options'>
 /** FFmpeg's FF_QP2LAMBDA: the unit of `global_quality`. */
 const QUALITY_SCALE = 118
 
-/**
- * From this many bits per sample, the fast AAC coder's noise-to-mask ratio matches the default
- * coder's at 40% of the CPU time. Below, it leaves holes in the spectrum.
- */
-const MIN_FAST_AAC_BITS_PER_SAMPLE = 0.9
+/** Below this many bits per sample, the fast AAC coder would cut off at 9.5 kHz. */
+const LOW_AAC_BITS_PER_SAMPLE = 0.9
+/** The default coder's bandwidth at 64 kbps in stereo. */
+const LOW_AAC_CUTOFF_HZ = 11_750
 /** Intensity stereo caps the SNR above 5 kHz near 7 dB, which pays only when bits are scarce. */
 const MAX_INTENSITY_STEREO_BITS_PER_SAMPLE = 1.8
 
 function getBitrateBps({ format, bitrateKbps }: OutputAudio): number {
   if (bitrateKbps === null) throw new TypeError(`bitrateKbps is null for format ${format}`)
-  return bitrateKbps * 1000
+  return Math.round(bitrateKbps * 1000)
 }
 
 function createAacOptions(audio: OutputAudio): Record<string, string> {
   const bitrateBps = getBitrateBps(audio)
   const bitsPerSample = bitrateBps / (audio.sampleRateHz * audio.channelCount)
-  const options: Record<string, string> = { b: `${bitrateBps}` }
-  if (bitsPerSample >= MIN_FAST_AAC_BITS_PER_SAMPLE) options.aac_coder = 'fast'
+  // The fast coder's noise-to-mask ratio matches the default coder's at 40% of the CPU time, and
+  // its rate control converges within a parallel segment's overlap.
+  const options: Record<string, string> = { b: `${bitrateBps}`, aac_coder: 'fast' }
+  if (bitsPerSample < LOW_AAC_BITS_PER_SAMPLE) options.cutoff = `${LOW_AAC_CUTOFF_HZ}`
   if (bitsPerSample > MAX_INTENSITY_STEREO_BITS_PER_SAMPLE) options.aac_is = '0'
   return options
 }

@@ -22,13 +22,26 @@ export function convertAmplitudeToDb(amplitude: number): number {
   return 20 * Math.log10(amplitude)
 }
 
+export function createResampleFilter(sampleRateHz: number): string {
+  return `aresample=${formatNumber(sampleRateHz)}`
+}
+
 export function createGainFilters(gainDb: number): string[] {
   return gainDb === 0 ? [] : [`volume=${formatNumber(convertDbToAmplitude(gainDb))}`]
 }
 
-/** Without `level=0` the limiter raises its output to 0 dBFS; without `latency=1` it delays it. */
-export function createLimiterFilter(ceilingDbfs: number): string {
-  return `alimiter=limit=${formatNumber(convertDbToAmplitude(ceilingDbfs))}:level=0:latency=1`
-}
+/** Below this rate, the peaks between the samples of ordinary audio can be decibels higher. */
+const MIN_LIMITER_RATE_HZ = 44_100
+const LIMITER_OVERSAMPLING_FACTOR = 4
 
-export const DITHER_FILTER = 'aresample=osf=s16p:dither_method=triangular'
+/**
+ * Without `level=0` the limiter raises its output to 0 dBFS; without `latency=1` it delays it. With
+ * its default release of 50 ms it turns down whole syllables, and speech cannot reach -14 LUFS.
+ */
+export function createLimiterFilters(ceilingDbfs: number, sampleRateHz: number): string[] {
+  const limit = formatNumber(convertDbToAmplitude(ceilingDbfs))
+  const limiter = `alimiter=limit=${limit}:attack=3:release=15:level=0:latency=1`
+  if (sampleRateHz >= MIN_LIMITER_RATE_HZ) return [limiter]
+  const oversampler = createResampleFilter(sampleRateHz * LIMITER_OVERSAMPLING_FACTOR)
+  return [oversampler, limiter, createResampleFilter(sampleRateHz)]
+}

@@ -37,8 +37,8 @@ async function writeCorrectedOutput(
   initialGainDb: number,
 ): Promise<TranscodeResult> {
   const writeOutput = (gainDb: number): Promise<TranscodeResult> =>
-    renderer.writeOutput(createGainFilters(gainDb), LOSSY_CLAMP_AMPLITUDE)
-  const isShort = renderer.durationMs <= SHORT_FILE.maxDurationMs
+    renderer.writeOutput(createGainFilters(gainDb), { clampAmplitude: LOSSY_CLAMP_AMPLITUDE })
+  const isShort = renderer.audio.durationMs <= SHORT_FILE.maxDurationMs
   const plannedCount = isShort ? SHORT_FILE.attemptCount : USUAL_ATTEMPT_COUNT
 
   const attempts: Attempt[] = []

@@ -1,5 +1,7 @@
 import { AppError } from '@app/lib/errors'
 import { isLossyFormat } from '@app/lib/formats'
+import type { JobParams, MediaInfo } from '@app/lib/models'
+import type { OutputAudio } from '@app/lib/outputAudio'
 import { SILENCE_THRESHOLD_DBFS } from '@app/lib/presets'
 import { createAudioSource } from './audioSource'
 import { createConversionFilters } from './conversionFilters'
@@ -13,21 +15,33 @@ import type { ProgressTracker } from './progress'
 import type { Rendition } from './rendition'
 import { createTranscodePlan } from './transcodePlan'
 
+export interface EncodingOverrides {
+  clampAmplitude?: number
+  bitrateKbps?: number
+}
+
 /** The passes from which a rendition is made. */
 export interface Renderer {
-  durationMs: number
-  /** True when encoding moves the levels of a job's output, so that they need a measurement. */
+  audio: OutputAudio
+  /** True when a job promises a level or a size that a lossy encoder can miss. */
   needsOutputMeasurement: boolean
   /** Measures the whole source as `levelFilters` leave it. Rejects for a silent source. */
   measureSource(levelFilters: string[]): Promise<Levels>
   /** Writes the file, or replaces it. */
-  writeOutput(levelFilters: string[], clampAmplitude?: number): Promise<TranscodeResult>
+  writeOutput(filters: string[], overrides?: EncodingOverrides): Promise<TranscodeResult>
+  probeOutput(): Promise<MediaInfo>
   measureOutput(): Promise<Levels>
 }
 
 /** Each is a share of the progress that remains when the pass starts. */
 const MEASUREMENT_SHARE = 0.2
-const ATTEMPT_SHARE = 0.5
+const NORMALIZE_ATTEMPT_SHARE = 0.5
+const OTHER_ATTEMPT_SHARE = 0.8
+
+/** Normalize encodes twice as a rule; Loudness and Compress mostly once. */
+function getAttemptShare({ volumeMode }: JobParams): number {
+  return volumeMode === 'normalize' ? NORMALIZE_ATTEMPT_SHARE : OTHER_ATTEMPT_SHARE
+}
 
 export function createRenderer(
   rendition: Rendition,
@@ -38,11 +52,18 @@ export function createRenderer(
   const { params, audio, source, appendedSources, outputPath, isExcerpt } = rendition
   const measuresLoudness = params.volumeMode === 'loudness'
   const hasTargetLevel = measuresLoudness || params.volumeMode === 'normalize'
-  const needsOutputMeasurement = hasTargetLevel && isLossyFormat(audio.format) && !isExcerpt
+  const hasTarget = hasTargetLevel || params.compressType !== null
+  const needsOutputMeasurement = hasTarget && isLossyFormat(audio.format) && !isExcerpt
+  const writeShare = needsOutputMeasurement ? getAttemptShare(params) : 1
+
+  async function probeOutput(): Promise<MediaInfo> {
+    return createMediaInfo(await operations.probe(outputPath))
+  }
 
   return {
-    durationMs: audio.durationMs,
+    audio,
     needsOutputMeasurement,
+    probeOutput,
 
     async measureSource(levelFilters) {
       const filters = [...createConversionFilters(source, audio), ...levelFilters]
@@ -56,10 +77,10 @@ export function createRenderer(
       return levels
     },
 
-    async writeOutput(levelFilters, clampAmplitude) {
-      const plan = { ...createTranscodePlan(rendition, levelFilters), clampAmplitude }
-      const onProgress = progress.startPass(needsOutputMeasurement ? ATTEMPT_SHARE : 1)
-      const result = await operations.transcode(plan, onProgress)
+    async writeOutput(filters, { clampAmplitude, bitrateKbps = audio.bitrateKbps } = {}) {
+      const plan = createTranscodePlan({ ...rendition, audio: { ...audio, bitrateKbps } }, filters)
+      const onProgress = progress.startPass(writeShare)
+      const result = await operations.transcode({ ...plan, clampAmplitude }, onProgress)
       const sources = [source, ...appendedSources]
       plan.inputs.forEach((input, index) => {
         checkDecodedDuration(sources[index] ?? source, input, result.decodedDurationsMs[index] ?? 0)
@@ -68,8 +89,7 @@ export function createRenderer(
     },
 
     async measureOutput() {
-      const info = createMediaInfo(await operations.probe(outputPath))
-      const output = createAudioSource(outputPath, outputPath, info)
+      const output = createAudioSource(outputPath, outputPath, await probeOutput())
       const request = { source: output, filters: [], measuresLoudness }
       return measureLevels(operations, request, progress.startPass(MEASUREMENT_SHARE))
     },

@@ -2,7 +2,7 @@ import { createDecodeInput, getWholeRange, isAtSourceEnd } from './audioSource'
 import { createConversionFilters } from './conversionFilters'
 import { createEncoderSettings } from './encoderSettings'
 import { createFadeStage } from './fades'
-import { countFrames, DITHER_FILTER, joinFilters } from './filters'
+import { countFrames, joinFilters } from './filters'
 import { MUXERS } from './muxers'
 import type { DecodeInput, TranscodePlan } from './NativeTranscoder'
 import type { Rendition } from './rendition'
@@ -77,20 +77,14 @@ function createContainerSettings(rendition: Rendition): ContainerSettings {
   }
 }
 
-/** `levelFilters` set the volume. They run on audio that has the output's rate and channels. */
-export function createTranscodePlan(rendition: Rendition, levelFilters: string[]): TranscodePlan {
+/** `filters` are the last stage, such as a gain. */
+export function createTranscodePlan(rendition: Rendition, filters: string[]): TranscodePlan {
   const { params, audio, source } = rendition
   const tempo = createTempoStage(params, source.sampleRateHz, audio.sampleRateHz)
-  // Digital silence upsets the AAC encoder's rate control, and Compress promises a size.
-  const ditherFilters = params.compressType === null ? [] : [DITHER_FILTER]
   return {
     inputs: createInputs(rendition, tempo.inputRateHz),
     timeStretchRatio: tempo.timeStretchRatio,
-    outputFilterDescription: joinFilters([
-      ...tempo.outputFilters,
-      ...levelFilters,
-      ...ditherFilters,
-    ]),
+    outputFilterDescription: joinFilters([...tempo.outputFilters, ...filters]),
     encoder: audio.isStreamCopy ? undefined : createEncoderSettings(audio, source.channelLayout),
     ...createLengthSettings(rendition),
     ...createContainerSettings(rendition),
