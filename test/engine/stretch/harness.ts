@@ -1,14 +1,5 @@
-import { createAudioEngine } from '@app/engine/createAudioEngine'
-import { createHostTranscoder, type HostTranscoder } from '@dev/engine/createHostTranscoder'
-import {
-  createTemporaryDirectory,
-  decodeFiles,
-  removeDirectory,
-  runItem,
-  writeWavFile,
-  type Signal,
-} from '@test/audio'
-import { join } from 'node:path'
+import { decodeFiles, type Signal } from '@test/audio'
+import { useRealEngine } from '@test/engine/tools/useRealEngine'
 
 export interface Tempo {
   speed: number
@@ -30,25 +21,11 @@ export const TEMPOS: Tempo[] = [
   { speed: 3, semitones: -12 },
 ]
 
+const { run, writeSource } = useRealEngine()
+let sourceCount = 0
+
 export function getPitchFactor({ semitones }: Tempo): number {
   return 2 ** (semitones / 12)
-}
-
-async function renderTempos(transcoder: HostTranscoder, source: Signal): Promise<Signal[]> {
-  const engine = createAudioEngine(transcoder)
-  const directory = createTemporaryDirectory()
-  try {
-    const sourcePath = writeWavFile(join(directory, 'source.wav'), source)
-    const outputPaths: string[] = []
-    for (const tempo of TEMPOS) {
-      const tool = tempo.speed === 1 ? 'pitch' : 'speed'
-      const { outputPath } = await runItem(engine, { tool, ...tempo }, [sourcePath], directory)
-      outputPaths.push(outputPath)
-    }
-    return decodeFiles(outputPaths)
-  } finally {
-    removeDirectory(directory)
-  }
 }
 
 /**
@@ -58,12 +35,13 @@ async function renderTempos(transcoder: HostTranscoder, source: Signal): Promise
 export function prepareOutputs(source: Signal): (tempo: Tempo) => Signal {
   let outputs: Signal[] = []
   beforeAll(async () => {
-    const transcoder = createHostTranscoder()
-    try {
-      outputs = await renderTempos(transcoder, source)
-    } finally {
-      await transcoder.close()
+    const sourcePath = writeSource(`source-${sourceCount++}.wav`, source)
+    const outputPaths: string[] = []
+    for (const tempo of TEMPOS) {
+      const tool = tempo.speed === 1 ? 'pitch' : 'speed'
+      outputPaths.push((await run({ tool, ...tempo }, sourcePath)).outputPath)
     }
+    outputs = decodeFiles(outputPaths)
   })
   return tempo => outputs[TEMPOS.indexOf(tempo)]
 }
