@@ -28,7 +28,7 @@ export const EDITOR_BAR_PITCH = 4.6
 
 const MAX_OVERVIEW_BUCKET_COUNT = 8192
 const MIN_BUCKET_MS = 2
-/** A bar shows the highest of at least this many buckets, so that its position is accurate. */
+/** A bar covers at least this many buckets, so that its position is accurate. */
 const MIN_BUCKETS_PER_BAR = 2
 /** Bar durations are quantized, so that bars keep their shape through most frames of a pinch. */
 const BAR_SIZES_PER_OCTAVE = 4
@@ -72,21 +72,27 @@ export function getDetailRange(viewport: Viewport, durationMs: number): BucketRa
   return { startMs, endMs, bucketCount: Math.ceil((endMs - startMs) / bucketMs) }
 }
 
-/** The highest bucket that overlaps the range; `MISSING_PEAK` if one is absent or not loaded. */
-export function findPeak(series: PeakSeries, startMs: number, endMs: number): number {
+/**
+ * The amplitude to draw for a range, or `MISSING_PEAK` if one of its buckets is absent or not
+ * loaded. It lies midway between their mean and their maximum: the maximum alone would draw a long
+ * recording as a solid block, and the mean alone would hide a short sound.
+ */
+export function measureAmplitude(series: PeakSeries, startMs: number, endMs: number): number {
   'worklet'
   if (startMs < series.startMs || endMs > series.endMs) return MISSING_PEAK
   const { peaks } = series
   const bucketsPerMs = peaks.length / (series.endMs - series.startMs)
   const firstIndex = Math.floor((startMs - series.startMs) * bucketsPerMs)
   const endIndex = Math.min(Math.ceil((endMs - series.startMs) * bucketsPerMs), peaks.length)
-  let highestPeak = MISSING_PEAK
+  let highestPeak = 0
+  let peakSum = 0
   for (let index = firstIndex; index < endIndex; index++) {
     const peak = peaks[index] ?? MISSING_PEAK
     if (peak === MISSING_PEAK) return MISSING_PEAK
     highestPeak = Math.max(highestPeak, peak)
+    peakSum += peak
   }
-  return highestPeak
+  return (highestPeak + peakSum / Math.max(1, endIndex - firstIndex)) / 2
 }
 
 export interface BarLayout {
@@ -120,7 +126,7 @@ export function listBars(waveform: Waveform, viewport: Viewport, layout: BarLayo
     const endMs = Math.min((index + 1) * barMs, durationMs)
     let peak = MISSING_PEAK
     for (const series of allSeries) {
-      if (peak === MISSING_PEAK) peak = findPeak(series, index * barMs, endMs)
+      if (peak === MISSING_PEAK) peak = measureAmplitude(series, index * barMs, endMs)
     }
     const timeMs = (index + 0.5) * barMs
     const level = peak === MISSING_PEAK ? peak : clampNumber(peak / waveform.fullScale, 0, 1)

@@ -45,7 +45,11 @@ export function GainControls({
             aria-label="Gain in dB"
             keyboardType={KEYBOARD_TYPE}
             maxFontSizeMultiplier={1.2}
-            style={styles.input}
+            style={[
+              styles.input,
+              field.isFocused && styles.focused,
+              field.isInvalid && styles.invalid,
+            ]}
           />
           <Text
             aria-hidden
@@ -77,16 +81,16 @@ const useStyles = createThemedStyles(colors => ({
   controls: { marginTop: METRICS.gap },
   caption: { marginTop: 8 },
   unit: { position: 'absolute', right: 10, bottom: 8, pointerEvents: 'none' },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
   input: {
     ...TEXT_STYLES.figure,
     // A line height misplaces the text of an iOS field.
     lineHeight: undefined,
     height: 68,
-    padding: 0,
     paddingTop: 6,
-    textAlign: 'center',
     color: colors.primary,
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderColor: colors.waveform,
     borderRadius: METRICS.controlRadius,
   },

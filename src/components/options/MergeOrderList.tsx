@@ -94,6 +94,8 @@ export function MergeOrderList({ sources, onReorder }: MergeOrderListProps): Rea
         columns={1}
         customHandle
         dragActivationDelay={0}
+        // A drag starts a frame after the touch, when a quick finger has already moved.
+        dragActivationFailOffset={METRICS.touchTarget}
         activeItemScale={1.02}
         inactiveItemOpacity={0.6}
         overDrag="none"

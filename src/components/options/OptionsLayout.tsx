@@ -3,11 +3,7 @@ import { TOOLS } from '@app/lib/tools'
 import { METRICS } from '@app/theme'
 import { createContext, useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View, type LayoutChangeEvent, type TextInput } from 'react-native'
-import Animated, {
-  useAnimatedRef,
-  useScrollOffset,
-  type AnimatedRef,
-} from 'react-native-reanimated'
+import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated'
 import { Screen } from '../Screen'
 import { RunFooter, type RunFooterProps } from './RunFooter'
 
@@ -26,7 +22,7 @@ export function OptionsLayout({
 }: RunFooterProps & { children: ReactNode }): ReactElement {
   const padding = useListPadding()
   const scrollRef = useAnimatedRef<Animated.ScrollView>()
-  const scrollOffset = useScrollOffset(scrollRef)
+  const scrollOffsetRef = useRef(0)
   const contentRef = useRef<View>(null)
   const focusedFieldRef = useRef<TextInput | null>(null)
 
@@ -39,7 +35,7 @@ export function OptionsLayout({
     focusedFieldRef.current?.measureLayout(contentRef.current, (_x, top, _width, height) => {
       const margin = Math.min(METRICS.pagePadding, (layout.height - height) / 2)
       const y = top + height + margin - layout.height
-      if (y > scrollOffset.get()) scrollRef.current?.scrollTo({ y })
+      if (y > scrollOffsetRef.current) scrollRef.current?.scrollTo({ y })
     })
   }
 
@@ -53,6 +49,8 @@ export function OptionsLayout({
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         onLayout={revealFocusedField}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
       >
         <View ref={contentRef} collapsable={false} style={[padding, styles.content]}>
           <OptionsScrollContext value={{ ref: scrollRef, setFocusedField }}>

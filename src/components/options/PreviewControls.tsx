@@ -1,11 +1,14 @@
+import { useAppSelector } from '@app/hooks/useAppStore'
 import { useExcerptPlayback } from '@app/hooks/useExcerptPlayback'
 import { useSettledChange } from '@app/hooks/useSettledChange'
 import type { JobRequest } from '@app/lib/jobRequests'
+import { toPercent } from '@app/lib/labels'
 import type { SourceFile } from '@app/lib/models'
 import { splitFileName } from '@app/lib/names'
 import { getPreviewPositions, getPreviewRange } from '@app/lib/previewRange'
 import { getAudioSources } from '@app/lib/sourceLists'
 import { formatDuration } from '@app/lib/timecodes'
+import { selectRenderProgress } from '@app/modules/playback/playbackSlice'
 import { METRICS } from '@app/theme'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -27,6 +30,11 @@ function SourcePreview({ request, source }: SourcePreviewProps): ReactElement {
   const positions = getPreviewPositions(source.durationMs, params.speed)
   const range = getPreviewRange(positionMs, source.durationMs, params.speed)
   const isActive = playback.status === 'preparing' || playback.status === 'playing'
+  const actionLabel = isActive ? 'Stop preview' : 'Preview'
+  // These modes read the whole file before they can render any of it.
+  const hasTargetLevel = params.volumeMode === 'normalize' || params.volumeMode === 'loudness'
+  const renderProgress = useAppSelector(state => selectRenderProgress(state, PLAYBACK_KEY))
+  const isMeasuring = hasTargetLevel && renderProgress !== null
   const playPreview = (): void => playback.play({ ...request, sources: [source] }, range)
 
   useSettledChange(JSON.stringify([params, range]), () => {
@@ -37,7 +45,8 @@ function SourcePreview({ request, source }: SourcePreviewProps): ReactElement {
     <View style={styles.preview}>
       <Button
         variant="outlined"
-        label={isActive ? 'Stop preview' : 'Preview'}
+        label={isMeasuring ? `Measuring… ${toPercent(renderProgress)}%` : actionLabel}
+        aria-label={actionLabel}
         icon={isActive ? 'stop' : 'play'}
         isBusy={playback.status === 'preparing'}
         onPress={isActive ? playback.stop : playPreview}

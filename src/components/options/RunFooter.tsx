@@ -3,6 +3,7 @@ import { useAppDispatch, useAppSelector } from '@app/hooks/useAppStore'
 import { estimateTotalBytes } from '@app/lib/estimates'
 import { createItemRequests, findRunBlocker, type JobRequest } from '@app/lib/jobRequests'
 import { formatSize } from '@app/lib/labels'
+import type { JobParams } from '@app/lib/models'
 import { startJob } from '@app/modules/jobs/jobThunks'
 import { selectDraft } from '@app/modules/sourceFiles/sourceFilesSlice'
 import { createStackState } from '@app/navigation/routes'
@@ -29,7 +30,7 @@ export function RunFooter({ request, fieldError, estimateSuffix }: RunFooterProp
   const navigation = useNavigation()
   const isSideBySide = useWindowDimensions().height < MIN_STACKED_HEIGHT
   const isSubmitting = useAppSelector(state => selectDraft(state)?.status === 'submitting')
-  const [refusal, setRefusal] = useState<{ request: JobRequest; message: string } | null>(null)
+  const [refusal, setRefusal] = useState<{ params: JobParams; message: string } | null>(null)
   const blocker = fieldError ?? findRunBlocker(request)
   const sizeLabel = formatSize(estimateTotalBytes(createItemRequests(request)))
   useAnnouncement(blocker)
@@ -38,7 +39,8 @@ export function RunFooter({ request, fieldError, estimateSuffix }: RunFooterProp
     Keyboard.dismiss()
     setRefusal(null)
     const result = await dispatch(startJob())
-    if (result.outcome === 'blocked') setRefusal({ request, message: result.message })
+    if (result.outcome === 'blocked')
+      setRefusal({ params: request.params, message: result.message })
     if (result.outcome === 'started') {
       navigation.reset(createStackState({ name: 'Progress', params: { jobId: result.jobId } }))
     }
@@ -46,7 +48,7 @@ export function RunFooter({ request, fieldError, estimateSuffix }: RunFooterProp
 
   return (
     <>
-      {refusal?.request === request && <Note tone="error" text={refusal.message} />}
+      {refusal?.params === request.params && <Note tone="error" text={refusal.message} />}
       <View style={[styles.footer, isSideBySide && styles.sideBySide]}>
         <View style={isSideBySide && styles.half}>
           {blocker === null ? (

@@ -1,7 +1,7 @@
 import type { TypedValue } from '@app/hooks/useTypedValue'
 import { useAppTheme } from '@app/theme'
 import { useContext, useRef, type ReactElement } from 'react'
-import { TextInput, type TextInputProps } from 'react-native'
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import { OptionsScrollContext } from './OptionsLayout'
 
 /** A field for a number or a time. The options screen keeps it above the keyboard. */
@@ -14,6 +14,11 @@ export function ValueInput({
   const scrollView = useContext(OptionsScrollContext)
   const inputRef = useRef<TextInput>(null)
 
+  function handleFocus(): void {
+    scrollView?.setFocusedField(inputRef.current)
+    field.startTyping()
+  }
+
   function handleBlur(): void {
     scrollView?.setFocusedField(null)
     field.finishTyping()
@@ -24,7 +29,7 @@ export function ValueInput({
       ref={inputRef}
       value={field.text}
       onChangeText={field.setText}
-      onFocus={() => scrollView?.setFocusedField(inputRef.current)}
+      onFocus={handleFocus}
       onBlur={handleBlur}
       aria-invalid={field.isInvalid}
       // The numeric pads lack ":" and, on iOS, "-". Android shows its full keyboard for this type.
@@ -37,7 +42,12 @@ export function ValueInput({
       selectTextOnFocus
       disableFullscreenUI
       {...inputProps}
-      style={[style, field.isInvalid && { color: colors.error }]}
+      style={[styles.input, style, field.isInvalid && { color: colors.error }]}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  // The field's own border shows the focus.
+  input: { padding: 0, textAlign: 'center', outlineStyle: 'solid', outlineWidth: 0 },
+})

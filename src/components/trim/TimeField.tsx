@@ -35,7 +35,6 @@ export function TimeField(props: TimeFieldProps): ReactElement {
   const inputProps = {
     'aria-label': label,
     maxFontSizeMultiplier: MAX_FONT_SCALE,
-    style: styles.input,
   }
 
   const renderStepButton = (direction: 1 | -1): ReactElement => (
@@ -54,6 +53,7 @@ export function TimeField(props: TimeFieldProps): ReactElement {
       style={[
         styles.card,
         { flexBasis: TEXT_WIDTH * fontScale + 2 * TEXT_MARGIN },
+        field.isFocused && styles.focusedCard,
         isDragged && styles.draggedCard,
         field.isInvalid && styles.invalidCard,
       ]}
@@ -63,11 +63,12 @@ export function TimeField(props: TimeFieldProps): ReactElement {
       </Text>
       <View style={styles.controls}>
         {renderStepButton(-1)}
-        {isDragged ? (
-          <LiveTimecode {...inputProps} timeMs={draggedMs} />
-        ) : (
-          <ValueInput {...inputProps} field={field} />
-        )}
+        {isDragged && <LiveTimecode {...inputProps} timeMs={draggedMs} style={styles.input} />}
+        <ValueInput
+          {...inputProps}
+          field={field}
+          style={[styles.input, isDragged && styles.hidden]}
+        />
         {renderStepButton(1)}
       </View>
     </View>
@@ -82,6 +83,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: METRICS.cardRadius,
     backgroundColor: colors.card,
   },
+  focusedCard: { borderColor: colors.primary },
+  hidden: { display: 'none' },
   draggedCard: { borderColor: colors.selection },
   invalidCard: { borderColor: colors.error },
   label: { marginTop: 7, marginBottom: -12, pointerEvents: 'none' },

@@ -68,7 +68,7 @@ function TrimEditor({
   return (
     <OptionsLayout
       request={request}
-      fieldError={hasInvalidField ? 'Enter a time such as 1:05.5.' : null}
+      fieldError={hasInvalidField ? 'Enter a time like 1:05.5 or 65.' : null}
     >
       <SectionHeading
         title={splitFileName(source.originalName).baseName}

@@ -14,7 +14,7 @@ import { capitalizeWord, formatSignedNumber } from '@app/lib/labels'
 import { VOLUME_MODES } from '@app/lib/models'
 import { LOUDNESS_TARGETS_LUFS, NORMALIZE_TARGET_DBFS } from '@app/lib/presets'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 const MODE_CHOICES = VOLUME_MODES.map(value => ({ value, label: capitalizeWord(value) }))
 const TARGET_CHOICES = Object.entries(LOUDNESS_TARGETS_LUFS).map(([name, value]) => ({
@@ -25,9 +25,8 @@ const TARGET_CHOICES = Object.entries(LOUDNESS_TARGETS_LUFS).map(([name, value])
 
 function NormalizeTarget(): ReactElement {
   return (
-    <View>
-      <LargeValue value={formatSignedNumber(NORMALIZE_TARGET_DBFS)} unit=" dBFS" />
-      <Text variant="strong" isCentered>
+    <View style={styles.normalizeTarget}>
+      <Text variant="title" color="primary" isCentered>
         {NORMALIZE_TARGET_DBFS} dBFS peak, per file
       </Text>
       <Text variant="detail" isCentered>
@@ -92,3 +91,7 @@ export function VolumeOptions({ request, onChange }: ToolOptionsProps): ReactEle
     </OptionsLayout>
   )
 }
+
+const styles = StyleSheet.create({
+  normalizeTarget: { gap: 2, paddingVertical: 20 },
+})
