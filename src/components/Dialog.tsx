@@ -1,4 +1,3 @@
-import { useAnnouncement } from '@app/hooks/useAnnouncement'
 import { createThemedStyles, METRICS } from '@app/theme'
 import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
@@ -16,7 +15,6 @@ interface DialogProps {
 /** Open while it is mounted. A tap outside does not close it, so typed text is never lost. */
 export function Dialog({ title, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles()
-  useAnnouncement(title)
   return (
     <Overlay label={title} isOpen onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.scrim]}>
@@ -35,8 +33,31 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
   )
 }
 
-export function DialogActions({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useStyles().actions}>{children}</View>
+interface DialogActionsProps {
+  confirmLabel: string
+  isDestructive?: boolean
+  onConfirm: () => void
+  onCancel: () => void
+}
+
+export function DialogActions({
+  confirmLabel,
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}: DialogActionsProps): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={styles.actions}>
+      <Button label="Cancel" variant="outlined" onPress={onCancel} style={styles.action} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'filled'}
+        onPress={onConfirm}
+        style={styles.action}
+      />
+    </View>
+  )
 }
 
 interface ConfirmDialogProps {
@@ -63,10 +84,12 @@ export function ConfirmDialog({
   return (
     <Dialog title={title} onClose={onClose}>
       <Text color="secondaryText">{message}</Text>
-      <DialogActions>
-        <Button label="Cancel" variant="text" onPress={onClose} />
-        <Button label={confirmLabel} variant="destructive" onPress={handleConfirm} />
-      </DialogActions>
+      <DialogActions
+        confirmLabel={confirmLabel}
+        isDestructive
+        onConfirm={handleConfirm}
+        onCancel={onClose}
+      />
     </Dialog>
   )
 }
@@ -86,8 +109,8 @@ const useStyles = createThemedStyles(colors => ({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     gap: METRICS.gap,
     marginTop: METRICS.gap,
   },
+  action: { flexGrow: 1, minWidth: 110 },
 }))

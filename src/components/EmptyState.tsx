@@ -16,7 +16,7 @@ interface EmptyStateProps {
 
 const MOTIF_PEAKS = [0.3, 0.55, 0.85, 1, 0.7, 0.45, 0.75, 0.5, 0.25]
 /** Below this window height, the picture would push the buttons off the screen. */
-const MIN_HEIGHT_FOR_PICTURE = 600
+const MIN_HEIGHT_FOR_PICTURE = 540
 
 export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactElement {
   const styles = useStyles()

@@ -35,6 +35,7 @@ export function Note({ text, tone = 'plain', icon = TONES[tone].icon }: NoteProp
 const useStyles = createThemedStyles(colors => ({
   note: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 8,
     paddingHorizontal: METRICS.cardPadding,
     paddingVertical: METRICS.gap,

@@ -23,6 +23,8 @@ export function NoticeBar({ bottomInset }: { bottomInset: number }): ReactElemen
     <Snackbar
       key={notice}
       visible
+      // Android would speak the notice twice.
+      accessibilityLiveRegion="none"
       duration={BASE_DURATION_MS + notice.length * DURATION_PER_CHARACTER_MS}
       onDismiss={() => dispatch(dismissNotice())}
       action={{ label: 'OK', contentStyle: styles.action }}

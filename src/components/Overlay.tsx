@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@app/hooks/useAnnouncement'
 import { useBackButton } from '@app/hooks/useBackButton'
 import {
   createContext,
@@ -43,6 +44,7 @@ interface OverlayProps {
 export function Overlay({ label, isOpen, onClose, children }: OverlayProps): ReactElement {
   const setOverlayCount = useContext(SetOverlayCountContext)
   useBackButton(isOpen, onClose)
+  useAnnouncement(isOpen ? label : null)
   useEffect(() => {
     if (!isOpen) return
     setOverlayCount(count => count + 1)

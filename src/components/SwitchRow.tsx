@@ -20,7 +20,8 @@ export function SwitchRow({ title, detail, value, onChange }: SwitchRowProps): R
         detail={detail}
         trailing={
           <View style={styles.switch}>
-            <Switch aria-label={title} value={value} onValueChange={onChange} />
+            {/* React Native's Switch does not map aria-label. */}
+            <Switch accessibilityLabel={title} value={value} onValueChange={onChange} />
           </View>
         }
       />

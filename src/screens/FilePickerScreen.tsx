@@ -1,28 +1,20 @@
-import { Button } from '@app/components/Button'
 import { RowGroup } from '@app/components/Card'
 import { EmptyState } from '@app/components/EmptyState'
 import { Note } from '@app/components/Note'
 import { PickButtons } from '@app/components/picker/PickButtons'
+import { PickerFooter } from '@app/components/picker/PickerFooter'
 import { SourceRow } from '@app/components/picker/SourceRow'
 import { Screen } from '@app/components/Screen'
 import { SectionHeading } from '@app/components/SectionHeading'
-import { Text } from '@app/components/Text'
 import { useAppDispatch, useAppSelector } from '@app/hooks/useAppStore'
 import { useOnLeave } from '@app/hooks/useOnLeave'
 import { useSystemPicker } from '@app/hooks/useSystemPicker'
-import { findSourceBlocker } from '@app/lib/jobRequests'
 import { formatCount } from '@app/lib/labels'
 import type { ToolId } from '@app/lib/models'
 import { TOOLS } from '@app/lib/tools'
 import { discardDraft } from '@app/modules/sourceFiles/draftThunks'
-import {
-  selectDraft,
-  selectIsImporting,
-  selectJobRequest,
-  type Draft,
-} from '@app/modules/sourceFiles/sourceFilesSlice'
+import { selectDraft, type Draft } from '@app/modules/sourceFiles/sourceFilesSlice'
 import type { ScreenProps } from '@app/navigation/routes'
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { Platform } from 'react-native'
 
@@ -42,26 +34,10 @@ function getEmptyText(tool: ToolId): { title: string; message: string } {
   }
 }
 
-function NextButton({ tool }: { tool: ToolId }): ReactElement {
-  const navigation = useNavigation()
-  const isImporting = useAppSelector(selectIsImporting)
-  const request = useAppSelector(selectJobRequest)
-  const blocker = request && findSourceBlocker(request)
-  const isShownInRow = request?.sources.some(source => source.probeError === blocker)
-  return (
-    <>
-      {!isImporting && blocker !== null && (
-        <Text variant="detail" isCentered>
-          {isShownInRow ? 'Add a readable file to continue.' : blocker}
-        </Text>
-      )}
-      <Button
-        label="Next"
-        disabled={isImporting || blocker !== null}
-        onPress={() => navigation.navigate('Options', { tool })}
-      />
-    </>
-  )
+function describeOmission({ tool, omittedCount }: Draft): string {
+  const limitText = formatCount(TOOLS[tool].maxFileCount, 'file')
+  const omittedText = omittedCount === 1 ? 'one was' : `${omittedCount} were`
+  return `The limit is ${limitText}, so the last ${omittedText} left out.`
 }
 
 function DraftFiles({ draft }: { draft: Draft }): ReactElement {
@@ -89,17 +65,12 @@ function DraftFiles({ draft }: { draft: Draft }): ReactElement {
   }
   const isBatch = maxFileCount > 1
   return (
-    <Screen title={title} footer={<NextButton tool={tool} />}>
+    <Screen title={title} footer={<PickerFooter draft={draft} />}>
       <SectionHeading
         title={formatCount(entries.length, 'file')}
         note={isBatch ? `of ${maxFileCount}` : undefined}
       />
-      {omittedCount > 0 && (
-        <Note
-          tone="warning"
-          text={`The limit is ${formatCount(maxFileCount, 'file')}, so the last ${omittedCount === 1 ? 'one was' : `${omittedCount} were`} left out.`}
-        />
-      )}
+      {omittedCount > 0 && <Note tone="warning" text={describeOmission(draft)} />}
       <RowGroup>
         {entries.map(entry => (
           <SourceRow key={entry.id} entry={entry} tool={tool} />

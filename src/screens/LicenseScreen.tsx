@@ -15,7 +15,8 @@ export function LicenseScreen({ route }: ScreenProps<'License'>): ReactElement {
   return (
     <Screen title="License">
       <SectionHeading title={library.name} note={library.version} />
-      <Card>
+      {/* A hardware keyboard can scroll only a view that holds something focusable. */}
+      <Card tabIndex={0}>
         <Text variant="strong">{library.license}</Text>
         {library.notice !== '' && <Text variant="detail">{library.notice}</Text>}
         <Text variant="detail" selectable>

@@ -20,7 +20,7 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactEl
           <RowGroupCell isFirst={index === 0} isLast={index === libraries.length - 1}>
             <Row
               title={item.name}
-              detail={`${item.version} · ${item.license}`}
+              detail={[item.version, item.license].filter(Boolean).join(' · ')}
               onPress={() => navigation.navigate('License', { libraryIndex: index })}
             />
           </RowGroupCell>

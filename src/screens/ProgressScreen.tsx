@@ -27,6 +27,9 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { shallowEqual } from 'react-redux'
 
+/** A longer list would push the export actions off the screen, so they go above it. */
+const MAX_ROW_COUNT_ABOVE_ACTIONS = 2
+
 /** The job's outputs that still exist, in order. */
 function selectOutputIds(state: RootState, job: Job | undefined): string[] {
   const outputIds = job?.items.flatMap(item => item.outputId ?? []) ?? []
@@ -84,15 +87,17 @@ export function ProgressScreen({
   if (job === undefined) return null
   const isActive = isActiveJob(job)
   const hasOutputs = outputIds.length > 0
+  const isLongList = job.items.length > MAX_ROW_COUNT_ABOVE_ACTIONS
+  const exportActions = !isActive && hasOutputs && <ExportActions outputIds={outputIds} />
   const summaryButtons = (
     <View style={styles.buttons}>
       <Button
         label="Done"
         variant={hasOutputs ? 'outlined' : 'filled'}
         onPress={() => navigation.popToTop()}
-        style={styles.done}
+        style={styles.button}
       />
-      {hasOutputs && <Button label="View outputs" onPress={viewOutputs} style={styles.view} />}
+      {hasOutputs && <Button label="View outputs" onPress={viewOutputs} style={styles.button} />}
     </View>
   )
 
@@ -109,18 +114,18 @@ export function ProgressScreen({
           text="Keep the app open. On this phone, processing pauses in the background."
         />
       )}
-      {!isActive && hasOutputs && <ExportActions outputIds={outputIds} />}
+      {isLongList && exportActions}
       <RowGroup>
         {job.items.map(item => (
           <JobItemRow key={item.id} item={item} />
         ))}
       </RowGroup>
+      {!isLongList && exportActions}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: METRICS.gap },
-  done: { flex: 2 },
-  view: { flex: 3 },
+  button: { flexGrow: 1, flexShrink: 1 },
 })

@@ -64,7 +64,7 @@ export const METRICS = {
   sheetRadius: 24,
   rowHeight: 64,
   touchTarget: 48,
-  maxContentWidth: 680,
+  maxContentWidth: 720,
 } as const
 
 /** The fonts are embedded in the native build (app.json), under these names. */

@@ -30,14 +30,13 @@ interface SaveRowProps {
 }
 
 export function SaveRow({ outputIds, onEnd }: SaveRowProps): ReactElement {
-  const { save, isSaving, progressLabel } = useSaveOutputs(outputIds)
+  const { save, progressLabel } = useSaveOutputs(outputIds, onEnd)
   if (progressLabel !== null) return <Row title={progressLabel} leading={<SpinnerBadge />} />
   return (
     <ActionRow
       title={outputIds.length > 1 ? 'Save all' : 'Save to…'}
       icon="tray-arrow-down"
-      disabled={isSaving}
-      onPress={() => save().then(onEnd)}
+      onPress={save}
     />
   )
 }

@@ -4,7 +4,6 @@ import { renameOutput } from '@app/modules/outputs/outputThunks'
 import { createThemedStyles, METRICS, TEXT_STYLES, useAppTheme } from '@app/theme'
 import { useState, type ReactElement } from 'react'
 import { TextInput, View } from 'react-native'
-import { Button } from '../Button'
 import { Dialog, DialogActions } from '../Dialog'
 import { Note } from '../Note'
 import { Text } from '../Text'
@@ -59,10 +58,7 @@ function RenameForm({ output, onClose }: RenameProps): ReactElement {
         <Text color="secondaryText">{`.${output.format}`}</Text>
       </View>
       {errorText !== null && <Note tone="error" text={errorText} />}
-      <DialogActions>
-        <Button label="Cancel" variant="text" onPress={onClose} />
-        <Button label="Rename" onPress={submitName} />
-      </DialogActions>
+      <DialogActions confirmLabel="Rename" onConfirm={submitName} onCancel={onClose} />
     </>
   )
 }

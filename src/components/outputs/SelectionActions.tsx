@@ -15,12 +15,10 @@ interface SelectionActionsProps {
 /** The footer of the selection mode. */
 export function SelectionActions({ outputIds, onFinish }: SelectionActionsProps): ReactElement {
   const [step, setStep] = useState<'reuse' | 'delete' | null>(null)
-  const { save, isSaving, progressLabel } = useSaveOutputs(outputIds)
+  const { save, isSaving, progressLabel } = useSaveOutputs(outputIds, wereAllSaved => {
+    if (wereAllSaved) onFinish()
+  })
   const isDisabled = outputIds.length === 0 || isSaving
-
-  async function saveSelection(): Promise<void> {
-    if (!isSaving && (await save())) onFinish()
-  }
 
   return (
     <View style={styles.actions}>
@@ -41,7 +39,7 @@ export function SelectionActions({ outputIds, onFinish }: SelectionActionsProps)
       <Button
         label={progressLabel ?? 'Save to…'}
         disabled={outputIds.length === 0}
-        onPress={() => void saveSelection()}
+        onPress={save}
         style={styles.button}
       />
       <ReuseSheet outputIds={outputIds} isOpen={step === 'reuse'} onClose={() => setStep(null)} />
@@ -58,5 +56,5 @@ export function SelectionActions({ outputIds, onFinish }: SelectionActionsProps)
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: 8, marginLeft: -8 },
-  button: { flex: 1, paddingHorizontal: 8 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
 })

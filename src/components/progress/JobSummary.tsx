@@ -6,13 +6,13 @@ import { selectCanRetry } from '@app/modules/jobs/jobSelectors'
 import { retryFailedItems } from '@app/modules/jobs/jobThunks'
 import { summarizeJob } from '@app/modules/jobs/jobTransitions'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { IconBadge } from '../Badge'
 import { Button } from '../Button'
-import { Card } from '../Card'
 import { Note } from '../Note'
 import { Text } from '../Text'
 import { describeOutcome, wasInterrupted } from './jobStatus'
+import { StatusCard } from './StatusCard'
 
 /** The card of a finished job, and the notes that apply to it. */
 export function JobSummary({ job }: { job: Job }): ReactElement {
@@ -23,16 +23,13 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
   useAnnouncement(`${title}. ${summarizeJob(job)}`)
   return (
     <>
-      <Card style={styles.card}>
-        <IconBadge icon={icon} tone={tone} shape="largeCircle" />
-        <View>
-          <Text role="heading" variant="title" isCentered>
-            {title}
-          </Text>
-          <Text color="secondaryText" isCentered>
-            {summarizeJob(job)}
-          </Text>
-        </View>
+      <StatusCard figure={<IconBadge icon={icon} tone={tone} shape="largeCircle" />}>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        <Text color="secondaryText" isCentered>
+          {summarizeJob(job)}
+        </Text>
         {canRetry && (
           <Button
             label="Retry failed"
@@ -42,7 +39,7 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
             style={styles.retry}
           />
         )}
-      </Card>
+      </StatusCard>
       {limitedCount > 0 && (
         <Note
           tone="warning"
@@ -60,6 +57,5 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingTop: 24, paddingBottom: 18 },
-  retry: { minWidth: 200, marginTop: 4 },
+  retry: { marginTop: 14 },
 })

@@ -7,11 +7,11 @@ import { formatTimeLeft } from '@app/lib/timeLeft'
 import { selectJobProgress } from '@app/modules/jobs/jobSelectors'
 import { useAppTheme } from '@app/theme'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { CircularProgress } from 'react-native-circular-progress'
-import { Card } from '../Card'
 import { Text } from '../Text'
 import { describePosition } from './jobStatus'
+import { StatusCard } from './StatusCard'
 
 const ANNOUNCEMENT_STEP_PERCENT = 25
 
@@ -64,24 +64,17 @@ function TimeLeft({ jobId }: { jobId: string }): ReactElement {
 export function OverallProgress({ job }: { job: Job }): ReactElement {
   const isQueued = job.state === 'queued'
   return (
-    <Card style={styles.card}>
-      <ProgressRing jobId={job.id} />
-      <View>
-        <Text variant="subheading" isCentered>
-          {isQueued ? 'Queued' : describePosition(job)}
+    <StatusCard figure={<ProgressRing jobId={job.id} />}>
+      <Text variant="subheading" isCentered>
+        {isQueued ? 'Queued' : describePosition(job)}
+      </Text>
+      {isQueued ? (
+        <Text variant="detail" isCentered>
+          Starts when the current run finishes
         </Text>
-        {isQueued ? (
-          <Text variant="detail" isCentered>
-            Starts when the current run finishes
-          </Text>
-        ) : (
-          <TimeLeft jobId={job.id} />
-        )}
-      </View>
-    </Card>
+      ) : (
+        <TimeLeft jobId={job.id} />
+      )}
+    </StatusCard>
   )
 }
-
-const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: 14, paddingTop: 24, paddingBottom: 18 },
-})

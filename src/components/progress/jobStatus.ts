@@ -14,14 +14,15 @@ export function wasInterrupted(job: Job): boolean {
 
 /** How a finished job is presented. */
 export function describeOutcome(job: Job): JobOutcome {
-  if (wasInterrupted(job)) return { title: 'Stopped early', icon: 'pause', tone: 'warning' }
+  if (wasInterrupted(job))
+    return { title: 'Stopped early', icon: 'exclamation-thick', tone: 'warning' }
   switch (job.state) {
     case 'completed':
       return { title: 'All done', icon: 'check-bold', tone: 'success' }
     case 'partial':
       return { title: 'Partly done', icon: 'exclamation-thick', tone: 'warning' }
     case 'cancelled':
-      return { title: 'You cancelled this run', icon: 'stop', tone: 'secondaryText' }
+      return { title: 'You cancelled this run', icon: 'cancel', tone: 'secondaryText' }
     default:
       return { title: 'That didn’t work', icon: 'exclamation-thick', tone: 'error' }
   }

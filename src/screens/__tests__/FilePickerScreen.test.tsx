@@ -76,6 +76,7 @@ describe('file list', () => {
     probe.mockResolvedValueOnce(DEFAULT_MEDIA).mockReturnValueOnce(new Promise(() => {}))
     await openTool(app, 'convert', ['a.wav', 'b.wav'])
     expect(screen.getByText('Checking…')).toBeOnTheScreen()
+    expect(screen.getByText('Reading 1 file…')).toBeOnTheScreen()
     expect(getNextButton()).toBeDisabled()
   })
 
