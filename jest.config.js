@@ -31,6 +31,8 @@ const usesRealEngine = { globalSetup: '<rootDir>/test/buildEngine.js' }
 
 module.exports = {
   testTimeout: 180_000,
+  // The default leaves one core idle, which on two cores means no parallel tests.
+  maxWorkers: '100%',
   projects: [
     createNodeProject('unit', [
       'src/{lib,engine,modules}/**/__tests__/*.test.ts',
