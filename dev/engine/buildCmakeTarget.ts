@@ -19,7 +19,9 @@ export async function buildCmakeTarget(
   definitions: Record<string, string> = {},
 ): Promise<string> {
   checkPrerequisites()
-  const options = Object.entries(definitions).map(([name, value]) => `-D${name}=${value}`)
+  const options = Object.entries({ CMAKE_UNITY_BUILD: 'ON', ...definitions }).map(
+    ([name, value]) => `-D${name}=${value}`,
+  )
   await runCmake(['-S', moduleDirectory, '-B', buildDirectory, '--log-level=WARNING', ...options])
   const jobCount = String(availableParallelism())
   await runCmake(['--build', buildDirectory, '--target', target, '--parallel', jobCount])
