@@ -1,5 +1,6 @@
 import { ErrorFallback } from '@app/components/ErrorFallback'
 import { ServicesContext } from '@app/hooks/useServices'
+import { stopPlayback } from '@app/modules/playback/playbackThunks'
 import { RootNavigator } from '@app/navigation/RootNavigator'
 import type { Services } from '@app/services/Services'
 import type { AppStore } from '@app/store'
@@ -28,7 +29,10 @@ export function App({ store, services }: AppProps): ReactElement {
           <ServicesContext value={services}>
             <PaperProvider theme={theme}>
               <StatusBar style="light" />
-              <ErrorBoundary FallbackComponent={ErrorFallback}>
+              <ErrorBoundary
+                FallbackComponent={ErrorFallback}
+                onError={() => store.dispatch(stopPlayback())}
+              >
                 <RootNavigator />
               </ErrorBoundary>
             </PaperProvider>

@@ -15,7 +15,7 @@ export function ErrorFallback({ resetError }: FallbackComponentProps): ReactElem
         <EmptyState
           icon="alert-circle-outline"
           title="Something went wrong"
-          message="Your files are safe, and work in progress continues."
+          message={'Your files are safe.\nWork in progress continues.'}
         >
           <Button label="Try again" onPress={resetError} />
         </EmptyState>

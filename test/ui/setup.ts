@@ -4,16 +4,16 @@ configure({ asyncUtilTimeout: 20_000 })
 
 // Jest has no UI thread and no layout pass, so these libraries run on their own test doubles.
 jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
+  ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }))
 
 jest.mock('react-native-safe-area-context', () => {
-  return require('react-native-safe-area-context/jest/mock').default
+  return jest.requireActual('react-native-safe-area-context/jest/mock').default
 })
 
 jest.mock('@gorhom/bottom-sheet', () => {
-  const mock = require('@gorhom/bottom-sheet/mock')
+  const mock = jest.requireActual('@gorhom/bottom-sheet/mock')
   class BottomSheet extends mock.default {
     // Like the real sheet, it later calls the `onClose` that it had when it started to close.
     close() {

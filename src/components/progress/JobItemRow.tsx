@@ -27,7 +27,7 @@ function FinishedRow({ item, output }: { item: JobItem; output: OutputFile }): R
   return (
     <OutputRow
       output={output}
-      detail={`${item.wasLimited ? 'Done, peaks limited' : 'Done'} · ${describeOutput(output)}`}
+      detail={(item.wasLimited ? 'Done, peaks limited\n' : 'Done · ') + describeOutput(output)}
       detailColor={item.wasLimited ? 'warning' : 'success'}
       trailing={
         <IconButton
