@@ -5,7 +5,7 @@ import type { Renderer } from './renderer'
 const DITHER_FILTERS = ['aresample=osf=s16p:dither_method=triangular']
 /** In a shorter file, the encoder's delay and padding distort the average bitrate. */
 const MIN_CORRECTED_DURATION_MS = 3000
-const MAX_BITRATE_RATIO = 1.11
+const MAX_BITRATE_ERROR = 0.09
 const MAX_CORRECTION_COUNT = 3
 
 /**
@@ -21,7 +21,9 @@ export async function writeCompressedOutput(renderer: Renderer): Promise<Transco
   let bitrateKbps = targetKbps
   for (let correctionCount = 0; correctionCount < MAX_CORRECTION_COUNT; correctionCount++) {
     const ratio = ((await renderer.probeOutput()).bitrateKbps ?? targetKbps) / targetKbps
-    if (ratio <= MAX_BITRATE_RATIO) break
+    // A first encode that falls short had no use for more bits; a later one was overcorrected.
+    const error = correctionCount === 0 ? ratio - 1 : Math.abs(ratio - 1)
+    if (error <= MAX_BITRATE_ERROR) break
     bitrateKbps /= ratio
     result = await renderer.writeOutput(DITHER_FILTERS, { bitrateKbps })
   }

@@ -29,8 +29,9 @@ function findValue(tags: Record<string, string>, keys: string[]): string | undef
 }
 
 function findTag(tags: Record<string, string>, key: string, aliases: string[]): string | undefined {
-  // ID3 and MP4 values can carry a language, as in `lyrics-eng`.
-  const localizedKeys = Object.keys(tags).filter(other => other.startsWith(`${key}-`))
+  // ID3 and MP4 values can carry a description and a language, as in `lyrics-eng`.
+  const localizedPattern = new RegExp(`^${key}-(.*-)?.{0,3}$`)
+  const localizedKeys = Object.keys(tags).filter(other => localizedPattern.test(other))
   const value = findValue(tags, [key, ...aliases, ...localizedKeys])
   const total = findValue(tags, TOTAL_KEYS[key] ?? [])
   return value && total && !value.includes('/') ? `${value}/${total}` : value

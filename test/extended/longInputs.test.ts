@@ -3,13 +3,13 @@ import type { OutputFormat } from '@app/lib/models'
 import { createHostTranscoder } from '@dev/engine/createHostTranscoder'
 import { readPeakMemoryBytes } from '@dev/engine/readPeakMemoryBytes'
 import { createTone, measureDominantFrequencyHz, probeFile, runFfmpeg, runItem } from '@test/audio'
-import { useRealEngine } from '@test/engine/tools/useRealEngine'
+import { setUpRealEngine } from '@test/engine/tools/setUpRealEngine'
 import { readFileSync, rmSync, writeFileSync } from 'node:fs'
 
 const HOUR_MS = 3_600_000
 jest.setTimeout(HOUR_MS)
 
-const { engine, directory, getPath, probe, writeSource, runAndDecode } = useRealEngine()
+const { engine, directory, getPath, probe, writeSource, runAndDecode } = setUpRealEngine()
 
 /** Repeats 30 s of MP3 frames. At 48 kHz a frame is 24 ms, so the duration is exact. */
 function writeLongMp3(name: string, durationMs: number, channelCount: number): string {

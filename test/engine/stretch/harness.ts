@@ -1,5 +1,5 @@
 import { decodeFiles, type Signal } from '@test/audio'
-import { useRealEngine } from '@test/engine/tools/useRealEngine'
+import { setUpRealEngine } from '@test/engine/tools/setUpRealEngine'
 
 export interface Tempo {
   speed: number
@@ -21,7 +21,7 @@ export const TEMPOS: Tempo[] = [
   { speed: 3, semitones: -12 },
 ]
 
-const { run, writeSource } = useRealEngine()
+const { run, writeSource } = setUpRealEngine()
 let sourceCount = 0
 
 export function getPitchFactor({ semitones }: Tempo): number {

@@ -11,9 +11,9 @@ import {
   probeFile,
   selectChannel,
 } from '@test/audio'
-import { expectWithin, useRealEngine } from './useRealEngine'
+import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { run, runAndDecode, writeSource } = useRealEngine()
+const { run, runAndDecode, writeSource } = setUpRealEngine()
 
 const MONO = { durationMs: 500, channelCount: 1 }
 

@@ -9,9 +9,9 @@ import {
   sliceSignal,
 } from '@test/audio'
 import { statSync } from 'node:fs'
-import { expectWithin, useRealEngine } from './useRealEngine'
+import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { directory, getPath, probe, run, runAndDecode, writeSource } = useRealEngine()
+const { directory, getPath, probe, run, runAndDecode, writeSource } = setUpRealEngine()
 
 const PRESETS = [
   { compressType: 'speech', compressLevel: 'low', bitrateKbps: 32 },

@@ -11,9 +11,9 @@ import {
   type FileReport,
   type Signal,
 } from '@test/audio'
-import { expectWithin, useRealEngine } from './useRealEngine'
+import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { getPath, probe, run } = useRealEngine()
+const { getPath, probe, run } = setUpRealEngine()
 
 const DURATION_MS = 1500
 /** ADTS cannot signal the encoder's delay of 1,024 samples. */

@@ -10,9 +10,9 @@ import {
   probeFile,
   sliceSignal,
 } from '@test/audio'
-import { expectWithin, useRealEngine } from './useRealEngine'
+import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { getPath, renderExcerpt, runAndDecode, writeSource } = useRealEngine()
+const { getPath, renderExcerpt, runAndDecode, writeSource } = setUpRealEngine()
 
 const musicPath = getPath('music.wav')
 const tonesPath = getPath('tones.wav')
@@ -41,11 +41,17 @@ it.each([
   { tool: 'speed', speed: 0.5 },
   { tool: 'speed', speed: 2 },
   { tool: 'pitch', semitones: -3 },
-  { tool: 'compress' },
 ] as const)("an excerpt of %j from the start equals the job's start", async settings => {
   const excerptPath = await renderExcerpt(settings, musicPath, { startMs: 0, endMs: 2000 })
   const job = await runAndDecode(settings, musicPath)
   expect(measureSnrDb(sliceSignal(job, 0, 800), decodeFile(excerptPath))).toBeGreaterThan(60)
+})
+
+it("an excerpt of Compress is encoded like the job's output", async () => {
+  const settings = { tool: 'compress', compressType: 'speech', compressLevel: 'low' } as const
+  const report = probeFile(await renderExcerpt(settings, musicPath, { startMs: 0, endMs: 3000 }))
+  expect(report).toMatchObject({ codec: 'aac', sampleRateHz: 22_050, channelCount: 1 })
+  expectWithin(report.bitrateKbps, 32, 3)
 })
 
 it("an excerpt's range is on the source's timeline", async () => {

@@ -11,9 +11,9 @@ import {
   writeVideoFile,
   writeVideoFileWithoutAudio,
 } from '@test/audio'
-import { expectWithin, useRealEngine } from './useRealEngine'
+import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { getPath, probe, run, runAndDecode } = useRealEngine()
+const { getPath, probe, run, runAndDecode } = setUpRealEngine()
 
 const tone = createTone({ durationMs: 1000 })
 

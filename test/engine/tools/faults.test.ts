@@ -7,9 +7,9 @@ import {
 } from '@test/audio'
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
-import { useRealEngine } from './useRealEngine'
+import { setUpRealEngine } from './setUpRealEngine'
 
-const { directory, engine, getPath, probe, run, runAndDecode, writeSource } = useRealEngine()
+const { directory, engine, getPath, probe, run, runAndDecode, writeSource } = setUpRealEngine()
 
 const CONVERT = { tool: 'convert', outputFormat: 'wav' } as const
 const tone = createTone({ durationMs: 300 })

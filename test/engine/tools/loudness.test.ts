@@ -17,9 +17,9 @@ import {
   sliceSignal,
   type Signal,
 } from '@test/audio'
-import { expectWithin, useRealEngine } from './useRealEngine'
+import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { getPath, run, runAndDecode, writeSource } = useRealEngine()
+const { getPath, run, runAndDecode, writeSource } = setUpRealEngine()
 
 const LOUDNESS = { tool: 'volume', volumeMode: 'loudness' } as const
 const DURATION = { durationMs: 4000 }

@@ -13,9 +13,9 @@ import {
   writeAudioFiles,
 } from '@test/audio'
 import { readFileSync, writeFileSync } from 'node:fs'
-import { expectWithin, useRealEngine } from './useRealEngine'
+import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { getPath, run, runAndDecode, writeSource } = useRealEngine()
+const { getPath, run, runAndDecode, writeSource } = setUpRealEngine()
 
 const MERGE_TO_WAV = { tool: 'merge', outputFormat: 'wav' } as const
 

@@ -7,9 +7,9 @@ import {
   writeVideoFile,
 } from '@test/audio'
 import { readFileSync, writeFileSync } from 'node:fs'
-import { useRealEngine } from './useRealEngine'
+import { setUpRealEngine } from './setUpRealEngine'
 
-const { getPath, run, writeSource } = useRealEngine()
+const { getPath, run, writeSource } = setUpRealEngine()
 
 const TAGS = {
   title: '夜に駆ける 🎵',

@@ -9,9 +9,9 @@ import {
   measureSnrDb,
   type Signal,
 } from '@test/audio'
-import { expectWithin, useRealEngine } from './useRealEngine'
+import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { getPath, runAndDecode, writeSource } = useRealEngine()
+const { getPath, runAndDecode, writeSource } = setUpRealEngine()
 
 const tonePath = getPath('tone.wav')
 

@@ -11,9 +11,9 @@ import {
   writeAudioFiles,
   type Signal,
 } from '@test/audio'
-import { expectWithin, useRealEngine } from './useRealEngine'
+import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { getPath, probe, run, runAndDecode, writeSource } = useRealEngine()
+const { getPath, probe, run, runAndDecode, writeSource } = setUpRealEngine()
 
 const sourcePaths = OUTPUT_FORMATS.map(format => getPath(`source.${format}`))
 const wavPath = getPath('source.wav')

@@ -8,9 +8,9 @@ import {
   decodeFile,
   measurePeakDbfs,
 } from '@test/audio'
-import { expectWithin, useRealEngine } from './useRealEngine'
+import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { run, runAndDecode, writeSource } = useRealEngine()
+const { run, runAndDecode, writeSource } = setUpRealEngine()
 
 const NORMALIZE = { tool: 'volume', volumeMode: 'normalize' } as const
 

@@ -1,9 +1,9 @@
 import type { TimeRange } from '@app/engine/AudioEngine'
 import { createSignal } from '@test/audio'
 import { readFileSync, writeFileSync } from 'node:fs'
-import { useRealEngine } from './useRealEngine'
+import { setUpRealEngine } from './setUpRealEngine'
 
-const { engine, getPath, probe, writeSource } = useRealEngine()
+const { engine, getPath, probe, writeSource } = setUpRealEngine()
 
 const DURATION_MS = 100_000
 const BURST_TIMES_MS = [5010, 20_010, 61_230, 99_980]

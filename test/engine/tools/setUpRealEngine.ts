@@ -16,7 +16,7 @@ import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
 /** Gives a test file the real engine and a temporary directory, and removes both after it. */
-export function useRealEngine() {
+export function setUpRealEngine() {
   const directory = createTemporaryDirectory()
   const transcoder = createHostTranscoder()
   const engine: AudioEngine = createAudioEngine(transcoder)
