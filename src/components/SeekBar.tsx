@@ -1,8 +1,9 @@
 import { formatDuration } from '@app/lib/timecodes'
 import { METRICS } from '@app/theme'
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { getAdjustableProps } from './options/getAdjustableProps'
 import { WaveformBars } from './WaveformBars'
 
 interface SeekBarProps {
@@ -12,7 +13,6 @@ interface SeekBarProps {
   onSeek: (positionMs: number) => void
 }
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 /** One screen reader step, as a fraction of the duration. */
 const ADJUST_STEP = 0.1
 const BAR_PITCH = 5
@@ -27,10 +27,13 @@ export function SeekBar({ peaks, durationMs, positionMs, onSeek }: SeekBarProps)
     onSeek(Math.round(Math.min(1, Math.max(0, fraction)) * durationMs))
   }
 
-  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1
-    seekToFraction(playedFraction + direction * ADJUST_STEP)
-  }
+  const adjustableProps = getAdjustableProps({
+    label: 'Playback position',
+    value: positionMs / 1000,
+    max: durationMs / 1000,
+    valueText: `${formatDuration(positionMs)} of ${formatDuration(durationMs)}`,
+    onAdjust: direction => seekToFraction(playedFraction + direction * ADJUST_STEP),
+  })
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -47,15 +50,7 @@ export function SeekBar({ peaks, durationMs, positionMs, onSeek }: SeekBarProps)
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label="Playback position"
-        aria-valuemin={0}
-        aria-valuemax={Math.round(durationMs / 1000)}
-        aria-valuenow={Math.round(positionMs / 1000)}
-        aria-valuetext={`${formatDuration(positionMs)} of ${formatDuration(durationMs)}`}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={handleAction}
+        {...adjustableProps}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.target}
       >
