@@ -34,6 +34,9 @@ const MIN_BUCKETS_PER_BAR = 2
 const BAR_SIZES_PER_OCTAVE = 4
 /** Keeps the noise of a near-silent file from being scaled to the full height. */
 const MIN_FULL_SCALE = 0.05
+/** A bar of at least `MAX_MEAN_WEIGHT_MS` lies midway between its buckets' maximum and mean. */
+const MAX_MEAN_WEIGHT = 0.5
+const MAX_MEAN_WEIGHT_MS = 20_000
 
 export function createEmptySeries({ startMs, endMs, bucketCount }: BucketRange): PeakSeries {
   return { startMs, endMs, peaks: new Array<number>(bucketCount).fill(MISSING_PEAK) }
@@ -74,8 +77,8 @@ export function getDetailRange(viewport: Viewport, durationMs: number): BucketRa
 
 /**
  * The amplitude to draw for a range, or `MISSING_PEAK` if one of its buckets is absent or not
- * loaded. It lies midway between their mean and their maximum: the maximum alone would draw a long
- * recording as a solid block, and the mean alone would hide a short sound.
+ * loaded. It is their maximum, which moves toward their mean as the range grows, because the
+ * maximum alone would draw hours of audio as a solid block.
  */
 export function measureAmplitude(series: PeakSeries, startMs: number, endMs: number): number {
   'worklet'
@@ -92,7 +95,9 @@ export function measureAmplitude(series: PeakSeries, startMs: number, endMs: num
     highestPeak = Math.max(highestPeak, peak)
     peakSum += peak
   }
-  return (highestPeak + peakSum / Math.max(1, endIndex - firstIndex)) / 2
+  const meanPeak = peakSum / Math.max(1, endIndex - firstIndex)
+  const meanWeight = MAX_MEAN_WEIGHT * Math.min(1, (endMs - startMs) / MAX_MEAN_WEIGHT_MS)
+  return highestPeak + (meanPeak - highestPeak) * meanWeight
 }
 
 export interface BarLayout {

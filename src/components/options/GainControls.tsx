@@ -44,7 +44,7 @@ export function GainControls({
             field={field}
             aria-label="Gain in dB"
             keyboardType={KEYBOARD_TYPE}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1}
             style={[
               styles.input,
               field.isFocused && styles.focused,
@@ -80,13 +80,14 @@ export function GainControls({
 const useStyles = createThemedStyles(colors => ({
   controls: { marginTop: METRICS.gap },
   caption: { marginTop: 8 },
-  unit: { position: 'absolute', right: 10, bottom: 8, pointerEvents: 'none' },
+  unit: { position: 'absolute', right: 8, bottom: 5, pointerEvents: 'none' },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },
   input: {
     ...TEXT_STYLES.figure,
     // A line height misplaces the text of an iOS field.
     lineHeight: undefined,
+    fontSize: 36,
     height: 68,
     paddingTop: 6,
     color: colors.primary,

@@ -24,11 +24,16 @@ test('insertPeaks fills only the buckets of its part', () => {
 
 test.each([
   [0, 1024, 0.1],
-  [500, 2000, 0.325],
+  [1000, 1100, 0.4],
   [2048, 4096, MISSING_PEAK],
   [-10, 1024, MISSING_PEAK],
 ])('measureAmplitude from %i to %i is %d', (startMs, endMs, expectedPeak) => {
   expect(measureAmplitude(SERIES, startMs, endMs)).toBeCloseTo(expectedPeak)
+})
+
+test('a long bar lies midway between the maximum and the mean', () => {
+  const series = { startMs: 0, endMs: 60_000, peaks: [1, 0, 0, 0] }
+  expect(measureAmplitude(series, 0, 60_000)).toBe(0.625)
 })
 
 test('the noise of a near-silent file is not scaled to the full height', () => {
