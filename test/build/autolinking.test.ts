@@ -14,16 +14,19 @@ function listExpoModules(platform: 'android' | 'apple') {
   return JSON.parse(output).modules
 }
 
-const findBackgroundJob = modules => modules.find(item => item.packageName === 'background-job')
+function findModule(platform: 'android' | 'apple', packageName: string) {
+  return listExpoModules(platform).find(item => item.packageName === packageName)
+}
 
-test('Android links the background job module', () => {
-  expect(findBackgroundJob(listExpoModules('android')).projects).toMatchObject([
-    { modules: [{ classifier: 'app.soundwright.backgroundjob.BackgroundJobModule' }] },
-  ])
+test.each([
+  ['background-job', 'app.soundwright.backgroundjob.BackgroundJobModule'],
+  ['content-resolver', 'app.soundwright.contentresolver.ContentResolverModule'],
+])('Android links the %s module', (packageName, classifier) => {
+  expect(findModule('android', packageName).projects).toMatchObject([{ modules: [{ classifier }] }])
 })
 
-test('iOS links the background job module', () => {
-  expect(findBackgroundJob(listExpoModules('apple'))).toMatchObject({
+test('iOS links the background-job module', () => {
+  expect(findModule('apple', 'background-job')).toMatchObject({
     pods: [{ podName: 'BackgroundJob' }],
     modules: [{ class: 'BackgroundJobModule' }],
   })

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system'
-import { copyAsync, getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy'
+import { getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy'
+import { loadContentResolverModule } from '../../../modules/content-resolver'
 import type { AppDirectory, FileStore } from '../FileStore'
 import { deleteFileIfExists, getChildUri, isContentUri } from './fileUris'
 
@@ -32,8 +33,7 @@ export function createDeviceFileStore(): FileStore {
 
     async copyFile(sourceUri, targetUri) {
       if (isContentUri(sourceUri)) {
-        // File.copy() writes an empty file when the provider streams through a pipe.
-        await copyAsync({ from: sourceUri, to: targetUri })
+        await loadContentResolverModule().copyFile(sourceUri, targetUri)
       } else {
         await new File(sourceUri).copy(new File(targetUri))
       }

@@ -1,6 +1,6 @@
-import { Directory, File, Paths } from 'expo-file-system'
+import { File, type Directory } from 'expo-file-system'
+import { loadContentResolverModule } from '../../../modules/content-resolver'
 import type { PickedDirectory } from '../FilePicker'
-import { hasErrorCode } from './errorCodes'
 import { deleteFileIfExists, getChildUri, isContentUri } from './fileUris'
 
 export function createPickedDirectory(directory: Directory): PickedDirectory {
@@ -28,47 +28,11 @@ function createPathDirectory(directory: Directory): PickedDirectory {
   }
 }
 
-/**
- * Android: a Storage Access Framework tree. expo-file-system can copy into one only under the
- * source's own name, and it derives the MIME type from that name.
- */
-function createSafDirectory(directory: Directory): PickedDirectory {
-  async function copyIntoDirectory(source: File): Promise<void> {
-    try {
-      await source.copy(directory)
-    } catch (error) {
-      if (!hasErrorCode(error, 'ERR_DESTINATION_ALREADY_EXISTS')) {
-        const partialFile = directory.list().find(entry => getDocumentName(entry) === source.name)
-        partialFile?.delete()
-      }
-      throw error
-    }
-  }
-
+/** Android: a Storage Access Framework tree. */
+function createSafDirectory({ uri: treeUri }: Directory): PickedDirectory {
+  const contentResolver = loadContentResolverModule()
   return {
-    listFileNames: async () => directory.list().map(getDocumentName),
-
-    async saveFile(sourceUri, fileName) {
-      const source = new File(sourceUri)
-      if (source.name === fileName) return copyIntoDirectory(source)
-
-      const stagingDirectory = new Directory(Paths.cache, 'staging')
-      stagingDirectory.create({ idempotent: true })
-      const renamedCopy = new File(getChildUri(stagingDirectory, fileName))
-      try {
-        await source.copy(renamedCopy, { overwrite: true })
-        await copyIntoDirectory(renamedCopy)
-      } finally {
-        deleteFileIfExists(renamedCopy.uri)
-      }
-    },
+    listFileNames: () => contentResolver.listFileNames(treeUri),
+    saveFile: (sourceUri, fileName) => contentResolver.saveFile(sourceUri, treeUri, fileName),
   }
-}
-
-/**
- * A storage volume's document ids have the form `<volume>:<path>`. A cloud provider's are opaque:
- * there a name collision goes unseen, and the copy then rejects without overwriting.
- */
-function getDocumentName(entry: File | Directory): string {
-  return entry.name.replace(/^[^:]*:/, '')
 }

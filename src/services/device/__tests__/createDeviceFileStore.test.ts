@@ -1,9 +1,10 @@
-import { copyAsync, readDirectoryAsync } from 'expo-file-system/legacy'
+import { readDirectoryAsync } from 'expo-file-system/legacy'
+import { loadContentResolverModule } from '../../../../modules/content-resolver'
 import { createDeviceFileStore } from '../createDeviceFileStore'
 import { clearDirectories, readFile, writeFile } from './helpers'
 
+jest.mock('../../../../modules/content-resolver')
 jest.mock('expo-file-system/legacy', () => ({
-  copyAsync: jest.fn(),
   getFreeDiskStorageAsync: async () => 5_000_000,
   readDirectoryAsync: jest.fn(),
 }))
@@ -66,9 +67,11 @@ test('copyFile keeps its source', async () => {
 })
 
 test('copyFile streams a content URI', async () => {
+  const copyFile = jest.fn()
+  loadContentResolverModule.mockReturnValue({ copyFile })
   const targetUri = fileStore.getUri('sources', 'a.mp3')
   await fileStore.copyFile('content://media/audio/7', targetUri)
-  expect(copyAsync).toHaveBeenCalledWith({ from: 'content://media/audio/7', to: targetUri })
+  expect(copyFile).toHaveBeenCalledWith('content://media/audio/7', targetUri)
 })
 
 test('moveFile removes its source', async () => {
