@@ -35,7 +35,9 @@ export function moveEdge(
 /** The end of the file is a snap position too, although it is rarely a multiple of the step. */
 export function snapTime(timeMs: number, durationMs: number): number {
   'worklet'
-  return timeMs >= durationMs ? durationMs : Math.round(timeMs / TRIM_SNAP_MS) * TRIM_SNAP_MS
+  return Math.round(timeMs) >= durationMs
+    ? durationMs
+    : Math.round(timeMs / TRIM_SNAP_MS) * TRIM_SNAP_MS
 }
 
 /** The edge whose handle is nearest to `x`, or null if neither is within reach. */

@@ -7,6 +7,7 @@ import {
   type SelectionEdge,
 } from '@app/lib/trimSelection'
 import {
+  clampNumber,
   convertTimeToX,
   convertXToTime,
   scrollViewportAtEdge,
@@ -44,16 +45,15 @@ const MIN_HAPTIC_INTERVAL_MS = 70
 export function useHandleDrag(timeline: Timeline, listeners: HandleDragListeners): HandleDrag {
   const { durationMs, selection, viewport, viewStartMs } = timeline
   const { haptics } = useServices()
-
   const drag = useSharedValue<Drag | null>(null)
   const edgeX = useSharedValue(0)
   const lastHapticTimeMs = useSharedValue(0)
 
   const playSnap = (): void => void haptics.playSnap()
 
-  const placeEdge = (edge: SelectionEdge, view: Viewport): void => {
+  const moveEdgeToFinger = (edge: SelectionEdge, view: Viewport): void => {
     'worklet'
-    const visibleX = Math.max(0, Math.min(view.width, edgeX.get()))
+    const visibleX = clampNumber(edgeX.get(), 0, view.width)
     const timeMs = snapTime(convertXToTime(view, visibleX), durationMs)
     const moved = moveEdge(selection.get(), edge, timeMs, durationMs)
     if (moved[edge] === selection.get()[edge]) return
@@ -80,7 +80,7 @@ export function useHandleDrag(timeline: Timeline, listeners: HandleDragListeners
     )
     if (scrolled.startMs === viewport.get().startMs) return
     viewStartMs.set(scrolled.startMs)
-    placeEdge(edge, scrolled)
+    moveEdgeToFinger(edge, scrolled)
   }, false)
 
   const notifyStart = (edge: SelectionEdge): void => {
@@ -107,7 +107,7 @@ export function useHandleDrag(timeline: Timeline, listeners: HandleDragListeners
     const current = drag.get()
     if (current === null) return
     edgeX.set(x + current.offsetX)
-    placeEdge(current.edge, viewport.get())
+    moveEdgeToFinger(current.edge, viewport.get())
   }
 
   const end = (isCompleted: boolean): void => {
