@@ -10,8 +10,8 @@ const MAX_ENTRY_COUNT = 100
 export function createLevelCache(): LevelCache {
   const entries = new Map<string, Levels>()
   return {
-    async getOrMeasure({ source, filters, measuresLoudness }, measure) {
-      const key = JSON.stringify([source.id, filters, measuresLoudness])
+    async getOrMeasure({ source, ...settings }, measure) {
+      const key = JSON.stringify([source.id, settings])
       const levels = entries.get(key) ?? (await measure())
       entries.set(key, levels)
       const [oldestKey = key] = entries.keys()

@@ -1,3 +1,5 @@
+import { AppError } from '@app/lib/errors'
+import { SILENCE_THRESHOLD_DBFS } from '@app/lib/presets'
 import type { ProgressListener, TimeRange } from './AudioEngine'
 import { createDecodeInput, type AudioSource } from './audioSource'
 import { mapConcurrently, MAX_CONCURRENT_OPERATIONS } from './concurrency'
@@ -12,15 +14,20 @@ export interface Levels {
   loudnessHistogram: number[]
 }
 
+/** A `sample` is a few evenly spaced seconds of a long source, or all of a short one. */
+export type Extent = 'whole' | 'sample'
+
 export interface LevelRequest {
   source: AudioSource
   /** Applied before the measurement. */
   filters: string[]
   measuresLoudness: boolean
+  ranges: TimeRange[]
 }
 
 /** Each boundary loses the three loudness blocks that span it, which is negligible at this length. */
 const MIN_RANGE_DURATION_MS = 30_000
+const SAMPLE_RANGE_DURATION_MS = 6000
 /** A source that is shorter than one loudness block has no loudness until it is padded. */
 const BLOCK_PADDING_FILTER = 'apad=whole_dur=0.4'
 
@@ -33,16 +40,25 @@ function splitDuration(durationMs: number): TimeRange[] {
   }))
 }
 
-/** Measures the whole source, in concurrent ranges. */
+/** Returns ranges that can be measured concurrently. */
+export function selectRanges(source: AudioSource, extent: Extent): TimeRange[] {
+  const durationMs = source.exactDurationMs
+  if (extent === 'whole' || durationMs <= MIN_RANGE_DURATION_MS) return splitDuration(durationMs)
+  return Array.from({ length: MAX_CONCURRENT_OPERATIONS }, (_, index) => {
+    const centerMs = (durationMs * (index + 0.5)) / MAX_CONCURRENT_OPERATIONS
+    const startMs = centerMs - SAMPLE_RANGE_DURATION_MS / 2
+    return { startMs, endMs: startMs + SAMPLE_RANGE_DURATION_MS }
+  })
+}
+
 export async function measureLevels(
   operations: Operations,
-  { source, filters, measuresLoudness }: LevelRequest,
+  { source, filters, measuresLoudness, ranges }: LevelRequest,
   onProgress: ProgressListener,
 ): Promise<Levels> {
   const filterDescription = joinFilters(
     measuresLoudness ? [...filters, BLOCK_PADDING_FILTER] : filters,
   )
-  const ranges = splitDuration(source.exactDurationMs)
   const progresses = ranges.map(() => 0)
   const results = await mapConcurrently(ranges, (range, index) => {
     const input = createDecodeInput(source, range, filterDescription)
@@ -59,4 +75,9 @@ export async function measureLevels(
     truePeakDbtp: convertAmplitudeToDb(Math.max(...truePeaks)),
     loudnessHistogram: sumHistograms(results.map(result => result.loudnessHistogram ?? [])),
   }
+}
+
+export function throwIfSilent({ peakDbfs }: Levels): void {
+  if (peakDbfs >= SILENCE_THRESHOLD_DBFS) return
+  throw new AppError('silent_file', `peakDbfs (${peakDbfs}) is below ${SILENCE_THRESHOLD_DBFS}`)
 }

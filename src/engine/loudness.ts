@@ -1,129 +1,64 @@
 import { AppError } from '@app/lib/errors'
-import { MAX_TRUE_PEAK_DBTP } from '@app/lib/presets'
-import { createGainFilters, createLimiterFilters } from './filters'
-import type { Levels } from './levels'
+import { throwIfSilent } from './levels'
 import { ABSOLUTE_GATE_LUFS, computeIntegratedLoudness } from './loudnessHistogram'
+import {
+  createLevelFilters,
+  MAX_MEASURED_TRUE_PEAK_DBTP,
+  needsLimiter,
+  refineSetting,
+  type Goal,
+  type Setting,
+} from './loudnessSearch'
 import type { TranscodeResult } from './NativeTranscoder'
 import type { Renderer } from './renderer'
 
-/** A constant gain, followed by a limiter if the gain takes the source's peak above the ceiling. */
-interface Setting {
-  gainDb: number
-  ceilingDbfs: number
-}
-
-interface Attempt extends Setting {
-  lufs: number
-  truePeakDbtp: number
-}
-
-interface Goal {
-  targetLufs: number
-  sampleRateHz: number
-  sourcePeakDbfs: number
-  /** Sparse clicks cannot reach a target at any gain, and more gain would only raise the noise. */
-  maxGainDb: number
-}
-
-const TOLERANCE_LU = 0.35
-/** A meter samples the waveform, so another meter can find a slightly higher true peak. */
-const MAX_MEASURED_TRUE_PEAK_DBTP = MAX_TRUE_PEAK_DBTP - 0.3
-/** A limiter and an encoder overshoot erratically, so a corrected ceiling leaves this much room. */
-const CEILING_BACKOFF_DB = 0.3
 const MAX_LIMITER_MAKEUP_DB = 24
-/** The least loudness, in LU, that one more dB into the limiter is assumed to add. */
-const MIN_SLOPE = 0.15
-/** Later attempts only lower the peak: the true-peak limit takes precedence over the target. */
-const MAX_GAIN_CORRECTION_COUNT = 8
-const MAX_ATTEMPT_COUNT = 16
 
-function needsLimiter({ gainDb, ceilingDbfs }: Setting, goal: Goal): boolean {
-  return goal.sourcePeakDbfs + gainDb > ceilingDbfs
-}
-
-function createLevelFilters(setting: Setting, goal: Goal): string[] {
-  const filters = createGainFilters(setting.gainDb)
-  if (!needsLimiter(setting, goal)) return filters
-  return [...filters, ...createLimiterFilters(setting.ceilingDbfs, goal.sampleRateHz)]
+/** The gate applies to the output, so it moves down with a source that is recorded very low. */
+function computeSourceLoudness(histogram: number[], sourcePeakDbfs: number): number {
+  return computeIntegratedLoudness(histogram, ABSOLUTE_GATE_LUFS + Math.min(sourcePeakDbfs, 0))
 }
 
 /**
- * The loudness that one more dB of gain adds, from the last two attempts. A limiter's effect
- * depends only on the gain relative to its ceiling, so both are taken relative to the ceiling.
+ * A limiter takes away loudness, and only a measurement tells how much. The search runs on a sample
+ * first, which is fast enough for a preview and leaves the job few passes over the whole source.
  */
-function estimateSlope(attempt: Attempt, previous: Attempt | undefined): number {
-  if (!previous) return 1
-  const ceilingStepDb = attempt.ceilingDbfs - previous.ceilingDbfs
-  const slope =
-    (attempt.lufs - previous.lufs - ceilingStepDb) /
-    (attempt.gainDb - previous.gainDb - ceilingStepDb)
-  return slope > 0 ? Math.min(Math.max(slope, MIN_SLOPE), 1) : 1
-}
-
-function correctCeiling({ gainDb, ceilingDbfs, truePeakDbtp }: Attempt, goal: Goal): number {
-  const excessDb = truePeakDbtp - MAX_MEASURED_TRUE_PEAK_DBTP
-  if (excessDb <= 0) return ceilingDbfs
-  const samplePeakDbfs = Math.min(ceilingDbfs, goal.sourcePeakDbfs + gainDb)
-  return samplePeakDbfs - excessDb - CEILING_BACKOFF_DB
-}
-
-function correctGain(attempt: Attempt, ceilingStepDb: number, slope: number, goal: Goal): number {
-  // Moving the gain with the ceiling moves the loudness by as much; the slope covers the rest.
-  const remainingErrorLu = goal.targetLufs - attempt.lufs - ceilingStepDb
-  return Math.min(attempt.gainDb + ceilingStepDb + remainingErrorLu / slope, goal.maxGainDb)
-}
-
-/** Corrects `initial` until `measure` meets the goal. The last setting measured is returned. */
-async function refineSetting(
+async function makeUpForLimiter(
+  renderer: Renderer,
   initial: Setting,
   goal: Goal,
-  measure: (levelFilters: string[]) => Promise<Levels>,
 ): Promise<Setting> {
-  let setting = initial
-  let previous: Attempt | undefined
-  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
-    const { loudnessHistogram, truePeakDbtp } = await measure(createLevelFilters(setting, goal))
-    const attempt = { ...setting, lufs: computeIntegratedLoudness(loudnessHistogram), truePeakDbtp }
-    const errorLu = goal.targetLufs - attempt.lufs
-    const canCorrectGain =
-      attemptIndex < MAX_GAIN_CORRECTION_COUNT && (errorLu < 0 || setting.gainDb < goal.maxGainDb)
-    const isGainFinal = Math.abs(errorLu) <= TOLERANCE_LU || !canCorrectGain
-    if (isGainFinal && truePeakDbtp <= MAX_MEASURED_TRUE_PEAK_DBTP) return setting
-
-    const ceilingDbfs = correctCeiling(attempt, goal)
-    const ceilingStepDb = ceilingDbfs - setting.ceilingDbfs
-    const gainDb = canCorrectGain
-      ? correctGain(attempt, ceilingStepDb, estimateSlope(attempt, previous), goal)
-      : setting.gainDb
-    setting = { gainDb, ceilingDbfs }
-    previous = attempt
-  }
-  throw new AppError('processing_failed', `the true peak stays above ${MAX_TRUE_PEAK_DBTP} dBTP`)
+  const { loudnessHistogram } = await renderer.measureSource([], 'sample')
+  const targetLufs = computeSourceLoudness(loudnessHistogram, goal.sourcePeakDbfs) + initial.gainDb
+  const isSampleAudible = targetLufs > ABSOLUTE_GATE_LUFS
+  const estimate = isSampleAudible
+    ? await refineSetting(initial, { ...goal, targetLufs }, filters =>
+        renderer.measureSource(filters, 'sample'),
+      )
+    : initial
+  if (renderer.isExcerpt) return estimate
+  return refineSetting(estimate, goal, filters => renderer.measureSource(filters, 'whole'))
 }
 
 export async function writeOutputAtLoudness(
   renderer: Renderer,
   targetLufs: number,
 ): Promise<{ result: TranscodeResult; wasLimited: boolean }> {
-  const { peakDbfs, truePeakDbtp, loudnessHistogram } = await renderer.measureSource([])
-  // The gate applies to the output, so it moves down with a source that is recorded very low.
-  const gateLufs = ABSOLUTE_GATE_LUFS + Math.min(peakDbfs, 0)
-  const sourceLufs = computeIntegratedLoudness(loudnessHistogram, gateLufs)
-  if (sourceLufs === -Infinity) throw new AppError('silent_file', 'no block passes the gate')
+  const levels = await renderer.measureSource([], 'whole')
+  throwIfSilent(levels)
+  const gainDb = targetLufs - computeSourceLoudness(levels.loudnessHistogram, levels.peakDbfs)
+  if (gainDb === Infinity) throw new AppError('silent_file', 'no block passes the loudness gate')
 
-  const gainDb = targetLufs - sourceLufs
-  const goal = {
+  const goal: Goal = {
     targetLufs,
     sampleRateHz: renderer.audio.sampleRateHz,
-    sourcePeakDbfs: peakDbfs,
+    sourcePeakDbfs: levels.peakDbfs,
     maxGainDb: gainDb + MAX_LIMITER_MAKEUP_DB,
   }
   // The limiter sees samples, so its ceiling leaves room for the peaks between them.
-  const ceilingDbfs = MAX_MEASURED_TRUE_PEAK_DBTP - (truePeakDbtp - peakDbfs)
+  const ceilingDbfs = MAX_MEASURED_TRUE_PEAK_DBTP - (levels.truePeakDbtp - levels.peakDbfs)
   let setting: Setting = { gainDb, ceilingDbfs }
-  if (needsLimiter(setting, goal)) {
-    setting = await refineSetting(setting, goal, renderer.measureSource)
-  }
+  if (needsLimiter(setting, goal)) setting = await makeUpForLimiter(renderer, setting, goal)
 
   let result: TranscodeResult | undefined
   if (renderer.needsOutputMeasurement) {

@@ -1,6 +1,7 @@
 import { AppError } from '@app/lib/errors'
 import { NORMALIZE_TARGET_DBFS } from '@app/lib/presets'
 import { createGainFilters } from './filters'
+import { throwIfSilent } from './levels'
 import type { TranscodeResult } from './NativeTranscoder'
 import type { Renderer } from './renderer'
 
@@ -59,8 +60,9 @@ async function writeCorrectedOutput(
 }
 
 export async function writeNormalizedOutput(renderer: Renderer): Promise<TranscodeResult> {
-  const { peakDbfs } = await renderer.measureSource([])
-  const gainDb = NORMALIZE_TARGET_DBFS - peakDbfs
+  const levels = await renderer.measureSource([], 'whole')
+  throwIfSilent(levels)
+  const gainDb = NORMALIZE_TARGET_DBFS - levels.peakDbfs
   if (renderer.needsOutputMeasurement) return writeCorrectedOutput(renderer, gainDb)
   return renderer.writeOutput(createGainFilters(gainDb))
 }

@@ -1,13 +1,11 @@
-import { AppError } from '@app/lib/errors'
 import { isLossyFormat } from '@app/lib/formats'
 import type { JobParams, MediaInfo } from '@app/lib/models'
 import type { OutputAudio } from '@app/lib/outputAudio'
-import { SILENCE_THRESHOLD_DBFS } from '@app/lib/presets'
 import { createAudioSource } from './audioSource'
 import { createConversionFilters } from './conversionFilters'
 import { checkDecodedDuration } from './damage'
 import type { LevelCache } from './levelCache'
-import { measureLevels, type Levels } from './levels'
+import { measureLevels, selectRanges, type Extent, type Levels } from './levels'
 import { createMediaInfo } from './mediaInfo'
 import type { TranscodeResult } from './NativeTranscoder'
 import type { Operations } from './operations'
@@ -23,10 +21,11 @@ export interface EncodingOverrides {
 /** The passes from which a rendition is made. */
 export interface Renderer {
   audio: OutputAudio
+  isExcerpt: boolean
   /** True when a job promises a level or a size that a lossy encoder can miss. */
   needsOutputMeasurement: boolean
-  /** Measures the whole source as `levelFilters` leave it. Rejects for a silent source. */
-  measureSource(levelFilters: string[]): Promise<Levels>
+  /** Measures the source in the output's rate and channels, after `levelFilters`. */
+  measureSource(levelFilters: string[], extent: Extent): Promise<Levels>
   /** Writes the file, or replaces it. */
   writeOutput(filters: string[], overrides?: EncodingOverrides): Promise<TranscodeResult>
   probeOutput(): Promise<MediaInfo>
@@ -62,19 +61,17 @@ export function createRenderer(
 
   return {
     audio,
+    isExcerpt,
     needsOutputMeasurement,
     probeOutput,
 
-    async measureSource(levelFilters) {
+    measureSource(levelFilters, extent) {
       const filters = [...createConversionFilters(source, audio), ...levelFilters]
-      const request = { source, filters, measuresLoudness }
-      const levels = await levelCache.getOrMeasure(request, () =>
-        measureLevels(operations, request, progress.startPass(MEASUREMENT_SHARE)),
+      const request = { source, filters, measuresLoudness, ranges: selectRanges(source, extent) }
+      const share = extent === 'whole' ? MEASUREMENT_SHARE : 0
+      return levelCache.getOrMeasure(request, () =>
+        measureLevels(operations, request, progress.startPass(share)),
       )
-      if (levels.peakDbfs < SILENCE_THRESHOLD_DBFS) {
-        throw new AppError('silent_file', `peakDbfs (${levels.peakDbfs}) is below the threshold`)
-      }
-      return levels
     },
 
     async writeOutput(filters, { clampAmplitude, bitrateKbps = audio.bitrateKbps } = {}) {
@@ -90,7 +87,12 @@ export function createRenderer(
 
     async measureOutput() {
       const output = createAudioSource(outputPath, outputPath, await probeOutput())
-      const request = { source: output, filters: [], measuresLoudness }
+      const request = {
+        source: output,
+        filters: [],
+        measuresLoudness,
+        ranges: selectRanges(output, 'whole'),
+      }
       return measureLevels(operations, request, progress.startPass(MEASUREMENT_SHARE))
     },
   }

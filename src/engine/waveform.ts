@@ -12,7 +12,7 @@ interface BucketRange {
 /** The first part is this short so that it appears at once. No other part is shorter. */
 const MIN_PART_DURATION_MS = 20_000
 /** An exact seek in an MP3 reads every packet before it, so each further part costs more. */
-const MAX_LATER_PART_COUNT = 2 * MAX_CONCURRENT_OPERATIONS
+const MAX_LATER_PART_COUNT = 6 * MAX_CONCURRENT_OPERATIONS
 
 function splitBuckets(bucketCount: number, bucketDurationMs: number): BucketRange[] {
   const firstCount = Math.ceil(MIN_PART_DURATION_MS / bucketDurationMs)

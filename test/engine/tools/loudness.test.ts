@@ -19,7 +19,7 @@ import {
 } from '@test/audio'
 import { expectWithin, setUpRealEngine } from './setUpRealEngine'
 
-const { getPath, run, runAndDecode, writeSource } = setUpRealEngine()
+const { getPath, renderExcerpt, run, runAndDecode, writeSource } = setUpRealEngine()
 
 const LOUDNESS = { tool: 'volume', volumeMode: 'loudness' } as const
 const DURATION = { durationMs: 4000 }
@@ -100,6 +100,29 @@ it('concurrent ranges of different levels are gated as one programme', async () 
   ])
   const { outputPath } = await run(LOUDNESS, writeSource('ranges.wav', signal))
   expectLoudness(outputPath, -16)
+})
+
+describe('a long source that needs limiting', () => {
+  const path = getPath('long.wav')
+  let result: Awaited<ReturnType<typeof run>>
+
+  beforeAll(async () => {
+    const format = { durationMs: 40_000, sampleRateHz: 8000, channelCount: 1 }
+    writeSource('long.wav', createSpeechLike({ ...format, peakDbfs: -12 }))
+    result = await run({ ...LOUDNESS, targetLufs: -14 }, path)
+  })
+
+  it('reaches the target', () => {
+    expect(result.wasLimited).toBe(true)
+    expectLoudness(result.outputPath, -14)
+  })
+
+  it("has a preview at the job's level", async () => {
+    const range = { startMs: 10_000, endMs: 25_000 }
+    const excerpt = decodeFile(await renderExcerpt({ ...LOUDNESS, targetLufs: -14 }, path, range))
+    const job = sliceSignal(decodeFile(result.outputPath), range.startMs, range.endMs)
+    expectWithin(measureRmsDbfs(excerpt), measureRmsDbfs(job), 0.5)
+  })
 })
 
 it('a recording below the -70 LUFS gate is raised', async () => {
