@@ -1,7 +1,12 @@
 import { createAudioPlayer, type AudioStatus, type AudioPlayer as NativePlayer } from 'expo-audio'
 import type { PlayerStatus } from '../AudioPlayer'
 
-const STATUS_INTERVAL_MS = 100
+const PLAYER_OPTIONS = {
+  updateInterval: 100,
+  // Otherwise iOS's audio session is deactivated 100 ms after each pause or end, which can stop the
+  // next file as it starts, and resumes another app's music between two excerpts.
+  keepAudioSessionActive: true,
+}
 
 /**
  * expo-audio also reports "not playing" while a file loads, between `play()` and the first sample
@@ -23,7 +28,7 @@ export class FilePlayback {
   constructor(uri: string, startMs: number, onStatus: (status: PlayerStatus) => void) {
     this.positionMs = startMs
     this.onStatus = onStatus
-    this.player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS })
+    this.player = createAudioPlayer({ uri }, PLAYER_OPTIONS)
     this.subscription = this.player.addListener('playbackStatusUpdate', status =>
       this.handleStatus(status),
     )
@@ -78,7 +83,7 @@ export class FilePlayback {
     await this.seekExactly(positionMs)
   }
 
-  /** Pausing returns the audio focus to other apps, which `release` alone does not. */
+  /** On Android, pausing returns the audio focus to other apps, which `release` alone does not. */
   stop(): void {
     if (!this.isReleased) this.player.pause()
     this.release()

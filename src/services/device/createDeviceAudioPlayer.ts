@@ -21,7 +21,9 @@ export function createDeviceAudioPlayer(): AudioPlayer {
     if (isAudioModeSet) return
     await setAudioModeAsync({
       playsInSilentMode: true,
-      shouldPlayInBackground: false,
+      // usePauseInBackground pauses instead. With `false`, expo-audio starts a paused file again
+      // when the app returns to the foreground, even after headphones were unplugged.
+      shouldPlayInBackground: true,
       interruptionMode: 'doNotMix',
     })
     isAudioModeSet = true

@@ -73,6 +73,21 @@ describe('while a file loads', () => {
     )
   })
 
+  test('the audio mode keeps expo-audio from resuming on a return to the foreground', async () => {
+    await startLoading()
+    expect(setAudioModeAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ shouldPlayInBackground: true }),
+    )
+  })
+
+  test("the player keeps iOS's audio session active for the next file", async () => {
+    await startLoading()
+    expect(createAudioPlayer).toHaveBeenCalledWith(
+      { uri: 'file:///a.mp3' },
+      expect.objectContaining({ keepAudioSessionActive: true }),
+    )
+  })
+
   test('the player neither seeks nor plays', async () => {
     await startLoading(1500)
     expect(nativePlayer.seekTo).not.toHaveBeenCalled()
