@@ -1,0 +1,49 @@
+import { createTone, writeAudioFile } from '@test/audio'
+import type { AppDriver } from './support/AppDriver'
+import { expectWithin } from './support/expectWithin'
+import { expect, test } from './support/fixtures'
+import { getCenter } from './support/Touchscreen'
+
+const TONE = createTone({ durationMs: 20_000, sampleRateHz: 8000, channelCount: 1 })
+
+async function getHandleCenters(app: AppDriver) {
+  return {
+    start: await getCenter(app.getControl('slider', 'Start handle')),
+    end: await getCenter(app.getControl('slider', 'End handle')),
+  }
+}
+
+async function getHandleTimeMs(app: AppDriver, label: string) {
+  return Number(await app.getControl('slider', label).getAttribute('aria-valuenow'))
+}
+
+test.beforeEach(async ({ app, getSourcePath }) => {
+  await app.openOptions('Trim', [writeAudioFile(getSourcePath('Tone.wav'), TONE)])
+})
+
+test('a dragged handle follows the finger and snaps to 10 ms', async ({ app, touchscreen }) => {
+  const { start, end } = await getHandleCenters(app)
+  const target = { ...start, x: start.x + (end.x - start.x) / 4 }
+
+  await touchscreen.dragFinger(start, target)
+
+  await expect(app.getControl('textbox', 'Start')).toHaveValue(/^00:05\.\d\d0$/)
+  expectWithin((await getHandleCenters(app)).start.x, target.x, 1)
+  expect(await getHandleTimeMs(app, 'End handle')).toBe(20_000)
+})
+
+test('a pinch zooms around the fingers and keeps the selection', async ({ app, touchscreen }) => {
+  await app.typeValue('Start', '6')
+  await app.typeValue('End', '10')
+  const before = await getHandleCenters(app)
+  const center = { ...before.start, x: (before.start.x + before.end.x) / 2 }
+
+  // In a browser, the pinch activates only after the gap has grown by about 50 points.
+  await touchscreen.pinchAround(center, 40, 280)
+
+  const after = await getHandleCenters(app)
+  expect(after.end.x - after.start.x).toBeGreaterThan(2 * (before.end.x - before.start.x))
+  expectWithin((after.start.x + after.end.x) / 2, center.x, 10)
+  expect(await getHandleTimeMs(app, 'Start handle')).toBe(6000)
+  expect(await getHandleTimeMs(app, 'End handle')).toBe(10_000)
+})
