@@ -42,6 +42,11 @@ export function runFfmpeg(args: string[], input?: Uint8Array): Buffer {
   return output
 }
 
+/** ffprobe appends the language of an ID3 lyrics frame to its key. */
+function normalizeTagKey(key: string): string {
+  return key.toLowerCase().replace(/^lyrics-\w{3}$/, 'lyrics')
+}
+
 /** Describes the file and its first audio stream. */
 export function probeFile(path: string): FileReport {
   const sections = ['-show_streams', '-show_format', '-show_chapters']
@@ -60,7 +65,7 @@ export function probeFile(path: string): FileReport {
     bitrateKbps: Number(audio.bit_rate ?? format.bit_rate) / 1000,
     declaredDurationMs: Number(audio.duration ?? format.duration) * 1000,
     sizeBytes: Number(format.size),
-    tags: Object.fromEntries(tags.map(([key, value]) => [key.toLowerCase(), value])),
+    tags: Object.fromEntries(tags.map(([key, value]) => [normalizeTagKey(key), value])),
     hasCover: pictures.some(stream => stream.disposition.attached_pic === 1),
     hasVideo: pictures.some(stream => stream.disposition.attached_pic === 0),
     chapters: chapters.map(chapter => ({

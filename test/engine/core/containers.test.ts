@@ -9,9 +9,9 @@ import {
 } from '@test/audio'
 import { readFileSync } from 'node:fs'
 import { createId3v2Tag, createPictureFrame, createRandomBytes } from './craftedFiles'
-import { useTranscoder } from './useTranscoder'
+import { setUpTranscoder } from './setUpTranscoder'
 
-const { getPath, probe, probeTrack, createPlan, transcode, decode, writeBytes } = useTranscoder()
+const { getPath, probe, probeTrack, createPlan, transcode, decode, writeBytes } = setUpTranscoder()
 
 const tone = createTone({ durationMs: 500 })
 const CONTAINERS = { mp3: 'mp3', aac: 'aac', flac: 'flac', m4a: 'mov', opus: 'ogg', wav: 'wav' }
@@ -124,6 +124,24 @@ describe('a title in a legacy encoding', () => {
     const tag = createId3v2Tag({ TIT2: Buffer.concat([Buffer.alloc(1), windows1251]) })
 
     expect((await probe(writeBytes('v2.mp3', tag, readTone('mp3')))).tags.title).toBe('Кино')
+  })
+})
+
+describe.each([
+  ['mp3', 'libmp3lame', 'fltp'],
+  ['adts', 'aac', 'fltp'],
+  ['aiff', 'pcm_s16be', 's16'],
+])('the ID3 tag that the %s muxer writes', (muxer, codec, sampleFormat) => {
+  it('has the comment in a COMM frame and the lyrics in a USLT frame', async () => {
+    const plan = await createPlan(getPath('tone.wav'))
+    const encoder = { ...plan.encoder, codec, sampleFormat }
+    const tags = { title: 'TXXX', comment: 'Plain', lyrics: '첫 줄\n'.repeat(100) }
+
+    await transcode({ ...plan, encoder, muxer, muxerOptions: { write_id3v2: '1' }, tags })
+
+    expect(readFileSync(plan.outputPath, 'latin1')).toMatch(/COMM.{7}eng\0Plain/s)
+    expect(readFileSync(plan.outputPath, 'latin1')).toMatch(/USLT.{7}eng\0/s)
+    expect(probeFile(plan.outputPath).tags).toMatchObject(tags)
   })
 })
 

@@ -8,10 +8,10 @@ import {
   type Signal,
 } from '@test/audio'
 import { readFileSync } from 'node:fs'
+import { countSignalFrames, createInput, setUpTranscoder } from './setUpTranscoder'
 import { SOURCE_NAMES, writeSources, type SourceName } from './sourceFormats'
-import { countSignalFrames, createInput, useTranscoder } from './useTranscoder'
 
-const { getPath, probeTrack, decode, analyze, writeBytes } = useTranscoder()
+const { getPath, probeTrack, decode, analyze, writeBytes } = setUpTranscoder()
 
 // The silence at the start makes a duration that is estimated from the first bitrate far too long.
 const format = { sampleRateHz: 48000, channelCount: 1 }
@@ -96,6 +96,21 @@ it.each([0, 0x7fffffff, 0x7ffff000])(
     })
   },
 )
+
+it('a WAV whose recorder stopped before it updated the header is read to its end', async () => {
+  const wav = readFileSync(getPath('pcm.wav'))
+  wav.writeUInt32LE(48000, wav.indexOf('data') + 4)
+
+  expect((await decode(writeBytes('stale.wav', wav))).decodedDurationsMs).toEqual([7123])
+})
+
+it('a large chunk after the audio of a WAV is not decoded', async () => {
+  const chunk = Buffer.concat([Buffer.from('JUNK\0\0\x02\0')], 8 + 0x20000)
+
+  const path = writeBytes('trailing.wav', readFileSync(getPath('pcm.wav')), chunk)
+
+  expect((await decode(path)).decodedDurationsMs).toEqual([7123])
+})
 
 describe.each<SourceName>([
   'cbr.mp3',

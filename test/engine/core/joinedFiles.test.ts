@@ -10,9 +10,9 @@ import {
 } from '@test/audio'
 import { readFileSync } from 'node:fs'
 import { createId3v2Tag, createPictureFrame, createRandomBytes } from './craftedFiles'
-import { useTranscoder } from './useTranscoder'
+import { setUpTranscoder } from './setUpTranscoder'
 
-const { getPath, probeTrack, decode, writeBytes } = useTranscoder()
+const { getPath, probeTrack, decode, writeBytes } = setUpTranscoder()
 
 const PARTS = {
   long: createTone({ durationMs: 4000, frequencyHz: 440, sampleRateHz: 48000 }),

@@ -3,9 +3,9 @@ import { createHostTranscoder } from '@dev/engine/createHostTranscoder'
 import { getExecutablePath } from '@dev/engine/hostPaths'
 import { createNoise, writeAudioFile } from '@test/audio'
 import { existsSync, statSync, symlinkSync } from 'node:fs'
-import { createInput, useTranscoder } from './useTranscoder'
+import { createInput, setUpTranscoder } from './setUpTranscoder'
 
-const { transcoder, createOperationId, getPath, probe, createPlan, transcode } = useTranscoder()
+const { transcoder, createOperationId, getPath, probe, createPlan, transcode } = setUpTranscoder()
 
 const noisePath = getPath('noise.wav')
 beforeAll(() => {

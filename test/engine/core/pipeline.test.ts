@@ -9,9 +9,9 @@ import {
   writeAudioFile,
 } from '@test/audio'
 import { readFileSync } from 'node:fs'
-import { countSignalFrames, createInput, useTranscoder } from './useTranscoder'
+import { countSignalFrames, createInput, setUpTranscoder } from './setUpTranscoder'
 
-const { getPath, createPlan, render, decode, analyze, writeBytes } = useTranscoder()
+const { getPath, createPlan, render, decode, analyze, writeBytes } = setUpTranscoder()
 
 const noisePath = getPath('noise.wav')
 beforeAll(() => {

@@ -13,9 +13,9 @@ import {
 } from '@test/audio'
 import { readFileSync } from 'node:fs'
 import { addGaplessTag, addSbrElements, createAmrFile, type AmrFrameKind } from './craftedFiles'
-import { countSignalFrames, useTranscoder } from './useTranscoder'
+import { countSignalFrames, setUpTranscoder } from './setUpTranscoder'
 
-const { getPath, probeTrack, createPlan, transcode, decode, writeBytes } = useTranscoder()
+const { getPath, probeTrack, createPlan, transcode, decode, writeBytes } = setUpTranscoder()
 
 function remuxFile(path: string, name: string, inputOptions: string[] = []): string {
   runFfmpeg([...inputOptions, '-i', path, '-c', 'copy', getPath(name)])

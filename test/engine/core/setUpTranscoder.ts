@@ -31,7 +31,7 @@ export function countSignalFrames(signal: Signal): number {
 }
 
 /** Gives a test file the core and a temporary directory, and removes both after it. */
-export function useTranscoder() {
+export function setUpTranscoder() {
   const directory = createTemporaryDirectory()
   const transcoder = createHostTranscoder()
   let operationCount = 0
