@@ -14,8 +14,8 @@ export interface Levels {
   loudnessHistogram: number[]
 }
 
-/** A `sample` is a few evenly spaced seconds of a long source, or all of a short one. */
-export type Extent = 'whole' | 'sample'
+/** A `subset` is a few evenly spaced seconds of a long source, or all of a short one. */
+export type Extent = 'whole' | 'subset'
 
 export interface LevelRequest {
   source: AudioSource
@@ -25,9 +25,9 @@ export interface LevelRequest {
   ranges: TimeRange[]
 }
 
-/** Each boundary loses the three loudness blocks that span it, which is negligible at this length. */
+/** A boundary loses the three loudness blocks that span it, which is negligible at this length. */
 const MIN_RANGE_DURATION_MS = 30_000
-const SAMPLE_RANGE_DURATION_MS = 6000
+const SUBSET_RANGE_DURATION_MS = 6000
 /** A source that is shorter than one loudness block has no loudness until it is padded. */
 const BLOCK_PADDING_FILTER = 'apad=whole_dur=0.4'
 
@@ -46,8 +46,8 @@ export function selectRanges(source: AudioSource, extent: Extent): TimeRange[] {
   if (extent === 'whole' || durationMs <= MIN_RANGE_DURATION_MS) return splitDuration(durationMs)
   return Array.from({ length: MAX_CONCURRENT_OPERATIONS }, (_, index) => {
     const centerMs = (durationMs * (index + 0.5)) / MAX_CONCURRENT_OPERATIONS
-    const startMs = centerMs - SAMPLE_RANGE_DURATION_MS / 2
-    return { startMs, endMs: startMs + SAMPLE_RANGE_DURATION_MS }
+    const startMs = centerMs - SUBSET_RANGE_DURATION_MS / 2
+    return { startMs, endMs: startMs + SUBSET_RANGE_DURATION_MS }
   })
 }
 

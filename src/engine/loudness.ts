@@ -20,7 +20,7 @@ function computeSourceLoudness(histogram: number[], sourcePeakDbfs: number): num
 }
 
 /**
- * A limiter takes away loudness, and only a measurement tells how much. The search runs on a sample
+ * A limiter takes away loudness, and only a measurement tells how much. The search runs on a subset
  * first, which is fast enough for a preview and leaves the job few passes over the whole source.
  */
 async function makeUpForLimiter(
@@ -28,12 +28,12 @@ async function makeUpForLimiter(
   initial: Setting,
   goal: Goal,
 ): Promise<Setting> {
-  const { loudnessHistogram } = await renderer.measureSource([], 'sample')
+  const { loudnessHistogram } = await renderer.measureSource([], 'subset')
   const targetLufs = computeSourceLoudness(loudnessHistogram, goal.sourcePeakDbfs) + initial.gainDb
-  const isSampleAudible = targetLufs > ABSOLUTE_GATE_LUFS
-  const estimate = isSampleAudible
+  const isSubsetAudible = targetLufs > ABSOLUTE_GATE_LUFS
+  const estimate = isSubsetAudible
     ? await refineSetting(initial, { ...goal, targetLufs }, filters =>
-        renderer.measureSource(filters, 'sample'),
+        renderer.measureSource(filters, 'subset'),
       )
     : initial
   if (renderer.isExcerpt) return estimate

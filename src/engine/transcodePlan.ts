@@ -19,7 +19,7 @@ type ContainerSettings = Pick<
 
 function createInputs(rendition: Rendition, singleSourceRateHz: number): DecodeInput[] {
   const { params, audio, source, appendedSources, selection, range } = rendition
-  // Resampling disturbs both ends of an input, so a merge reaches the output's rate after the joins.
+  // Resampling disturbs both ends of an input, so a merge gets the output's rate after the joins.
   const sampleRateHz =
     appendedSources.length === 0
       ? singleSourceRateHz
