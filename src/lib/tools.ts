@@ -51,7 +51,7 @@ function describeSpeed(params: JobParams): string {
 
 function describeVolume({ volumeMode, gainDb, targetLufs }: JobParams): string {
   if (volumeMode === 'normalize') return 'Normalize'
-  if (volumeMode === 'loudness') return `Loudness ${formatSignedNumber(targetLufs)} LUFS`
+  if (volumeMode === 'loudness') return `Loudness ${formatSignedNumber(targetLufs)}`
   return `Volume ${formatSignedNumber(gainDb)} dB`
 }
 

@@ -17,7 +17,7 @@ test.each([
   ['speed', { speed: 0.75 }, 'Speed 0.75x'],
   ['speed', { speed: 0.5, semitones: 3 }, 'Speed 0.5x, Pitch +3'],
   ['volume', { volumeMode: 'gain', gainDb: 4.5 }, 'Volume +4.5 dB'],
-  ['volume', { volumeMode: 'loudness', targetLufs: -14 }, 'Loudness −14 LUFS'],
+  ['volume', { volumeMode: 'loudness', targetLufs: -14 }, 'Loudness −14'],
 ])('%s with %j is labelled "%s"', (tool, changes, expected) => {
   expect(TOOLS[tool].describeSetting({ ...NEUTRAL_PARAMS, ...changes })).toBe(expected)
 })
