@@ -154,6 +154,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.waveform,
   },
   content: { gap: METRICS.gap },
-  titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', paddingTop: 4, paddingLeft: 4 },
   titles: { flex: 1 },
 }))

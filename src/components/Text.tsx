@@ -23,8 +23,8 @@ export function Text({
       {...textProps}
       style={[
         TEXT_STYLES[variant],
-        { color: colors[color] },
-        isCentered && { textAlign: 'center' },
+        // Without `left`, an Arabic or Hebrew file name would move to the far side of its row.
+        { color: colors[color], textAlign: isCentered ? 'center' : 'left' },
         style,
       ]}
     />

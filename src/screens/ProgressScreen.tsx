@@ -4,6 +4,7 @@ import { Note } from '@app/components/Note'
 import { ActionRow, SaveRow } from '@app/components/outputs/ActionRows'
 import { ReuseSheet } from '@app/components/outputs/ReuseSheet'
 import { JobItemRow } from '@app/components/progress/JobItemRow'
+import { canDistort } from '@app/components/progress/jobStatus'
 import { JobSummary } from '@app/components/progress/JobSummary'
 import { OverallProgress } from '@app/components/progress/OverallProgress'
 import { Screen } from '@app/components/Screen'
@@ -117,7 +118,7 @@ export function ProgressScreen({
       {isLongList && exportActions}
       <RowGroup>
         {job.items.map(item => (
-          <JobItemRow key={item.id} item={item} />
+          <JobItemRow key={item.id} item={item} warnsOfLimiting={canDistort(job)} />
         ))}
       </RowGroup>
       {!isLongList && exportActions}

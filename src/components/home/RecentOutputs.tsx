@@ -55,7 +55,7 @@ export function RecentOutputs({ outputs }: { outputs: OutputFile[] }): ReactElem
               onPress={() => setActionsOutput(output)}
               style={styles.labels}
             >
-              <Text variant="strong" numberOfLines={1}>
+              <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
                 {getOutputTitle(output)}
               </Text>
               <Text variant="detail" numberOfLines={1}>

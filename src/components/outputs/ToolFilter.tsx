@@ -32,7 +32,7 @@ export function ToolFilter({ value, onChange }: ToolFilterProps): ReactElement {
             style={styles.target}
           >
             <View style={[styles.chip, tool === value && styles.selectedChip]}>
-              <Text variant="label" color={tool === value ? 'onPrimary' : 'text'}>
+              <Text variant="label" color={tool === value ? 'onPrimary' : 'text'} isCentered>
                 {tool === null ? 'All' : TOOLS[tool].shortTitle}
               </Text>
             </View>
@@ -47,7 +47,8 @@ const useStyles = createThemedStyles(colors => ({
   chips: { gap: 8, paddingTop: 10, paddingBottom: 2 },
   target: { justifyContent: 'center' },
   chip: {
-    paddingHorizontal: 16,
+    // At 390 points, the sixth chip shows at the edge, so that the row looks scrollable.
+    paddingHorizontal: 13,
     paddingVertical: 9,
     borderRadius: 28,
     backgroundColor: colors.card,

@@ -33,6 +33,7 @@ export function PickButtons({
   const navigation = useNavigation()
   const hasOutputs = useAppSelector(state => selectOutputs(state).length > 0)
   const takesVideo = TOOLS[tool].acceptedKind === 'video'
+  const takesOneFile = TOOLS[tool].maxFileCount === 1
   const variant = hasFiles ? 'dashed' : 'filled'
   return (
     <View style={styles.buttons}>
@@ -47,7 +48,7 @@ export function PickButtons({
       )}
       <Button
         label={getFilesLabel(tool, hasFiles)}
-        icon={takesVideo ? 'folder-outline' : 'plus'}
+        icon={takesVideo || takesOneFile ? 'folder-outline' : 'plus'}
         variant={takesVideo && !hasFiles ? 'outlined' : variant}
         isBusy={pendingOrigin === 'files'}
         onPress={() => onPick('files')}
@@ -61,7 +62,7 @@ export function PickButtons({
           />
         )}
         <Button
-          label="Show all files"
+          label="Show all file types"
           variant="text"
           isBusy={pendingOrigin === 'allFiles'}
           onPress={() => onPick('allFiles')}

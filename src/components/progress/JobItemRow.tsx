@@ -22,13 +22,24 @@ const STATE_STYLES = {
   cancelled: { label: 'Cancelled', icon: 'minus-circle-outline', tone: 'secondaryText' },
 } as const
 
-function FinishedRow({ item, output }: { item: JobItem; output: OutputFile }): ReactElement {
+interface JobItemRowProps {
+  item: JobItem
+  warnsOfLimiting: boolean
+}
+
+function FinishedRow({
+  output,
+  hasWarning,
+}: {
+  output: OutputFile
+  hasWarning: boolean
+}): ReactElement {
   const dispatch = useAppDispatch()
   return (
     <OutputRow
       output={output}
-      detail={(item.wasLimited ? 'Done, peaks limited\n' : 'Done · ') + describeOutput(output)}
-      detailColor={item.wasLimited ? 'warning' : 'success'}
+      detail={(hasWarning ? 'Done, peaks limited\n' : 'Done · ') + describeOutput(output)}
+      detailColor={hasWarning ? 'warning' : 'success'}
       trailing={
         <IconButton
           icon={SHARE_ICON}
@@ -41,12 +52,15 @@ function FinishedRow({ item, output }: { item: JobItem; output: OutputFile }): R
 }
 
 /** Reads its own progress from the store, so that a progress event renders no other row. */
-export const JobItemRow = memo(function JobItemRow({ item }: { item: JobItem }): ReactElement {
+export const JobItemRow = memo(function JobItemRow({
+  item,
+  warnsOfLimiting,
+}: JobItemRowProps): ReactElement {
   const progress = useAppSelector(state => selectItemProgress(state, item))
   const output = useAppSelector(state => selectOutput(state, item.outputId ?? ''))
   useAnnouncement(item.errorMessage && `${item.name}: ${item.errorMessage}`)
 
-  if (output) return <FinishedRow item={item} output={output} />
+  if (output) return <FinishedRow output={output} hasWarning={warnsOfLimiting && item.wasLimited} />
   const { label, icon, tone } = STATE_STYLES[item.state]
   const isProcessing = item.state === 'processing'
   return (

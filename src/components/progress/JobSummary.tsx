@@ -11,7 +11,7 @@ import { IconBadge } from '../Badge'
 import { Button } from '../Button'
 import { Note } from '../Note'
 import { Text } from '../Text'
-import { describeOutcome, wasInterrupted } from './jobStatus'
+import { canDistort, describeOutcome, wasInterrupted } from './jobStatus'
 import { StatusCard } from './StatusCard'
 
 /** The card of a finished job, and the notes that apply to it. */
@@ -40,7 +40,10 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
           />
         )}
       </StatusCard>
-      {limitedCount > 0 && (
+      {limitedCount > 0 && !canDistort(job) && (
+        <Note text={`The loudest peaks were lowered in ${formatCount(limitedCount, 'file')}.`} />
+      )}
+      {limitedCount > 0 && canDistort(job) && (
         <Note
           tone="warning"
           text={`Peaks were limited in ${formatCount(limitedCount, 'file')}. If that sounds harsh, try a lower level.`}

@@ -7,7 +7,7 @@ import { formatTimeLeft } from '@app/lib/timeLeft'
 import { selectJobProgress } from '@app/modules/jobs/jobSelectors'
 import { useAppTheme } from '@app/theme'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { CircularProgress } from 'react-native-circular-progress'
 import { Text } from '../Text'
 import { describePosition } from './jobStatus'
@@ -41,7 +41,7 @@ function ProgressRing({ jobId }: { jobId: string }): ReactElement {
         {() => (
           <Text variant="figure" color="primary" allowFontScaling={false}>
             {percent}
-            <Text variant="heading" color="primary" allowFontScaling={false}>
+            <Text variant="figure" color="primary" allowFontScaling={false} style={styles.unit}>
               %
             </Text>
           </Text>
@@ -78,3 +78,7 @@ export function OverallProgress({ job }: { job: Job }): ReactElement {
     </StatusCard>
   )
 }
+
+const styles = StyleSheet.create({
+  unit: { fontSize: 20 },
+})

@@ -12,6 +12,11 @@ export function wasInterrupted(job: Job): boolean {
   return job.items.some(item => item.errorCode === 'interrupted')
 }
 
+/** Loudness lowers peaks smoothly, as most speech needs. Only Gain cuts them off audibly. */
+export function canDistort(job: Job): boolean {
+  return job.params.volumeMode !== 'loudness'
+}
+
 /** How a finished job is presented. */
 export function describeOutcome(job: Job): JobOutcome {
   if (wasInterrupted(job))

@@ -31,10 +31,10 @@ describe('system picker', () => {
     expect(screen.getByText('a')).toBeOnTheScreen()
   })
 
-  it('drops its filter for "Show all files"', async () => {
+  it('drops its filter for "Show all file types"', async () => {
     const app = await renderApp()
     await openTool(app, 'trim')
-    await press('Show all files')
+    await press('Show all file types')
     expect(app.services.filePicker.pickFiles).toHaveBeenLastCalledWith({
       kind: 'any',
       allowsMultiple: false,
@@ -45,7 +45,7 @@ describe('system picker', () => {
     const { services } = await renderApp()
     services.filePicker.pickFiles.mockReturnValue(new Promise(() => {}))
     await press(/^Convert/)
-    await press('Show all files')
+    await press('Show all file types')
     expect(services.filePicker.pickFiles).toHaveBeenCalledTimes(1)
   })
 

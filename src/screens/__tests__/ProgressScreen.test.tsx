@@ -189,6 +189,15 @@ describe('summary', () => {
     expect(screen.getByText(/^Done, peaks limited/)).toBeOnTheScreen()
   })
 
+  it('mentions the limiting of Loudness without a warning', async () => {
+    app.services.audioEngine.limitsPeaks = true
+    await app.runJob('volume', ['a.wav'], { volumeMode: 'loudness' })
+    await renderApp(app)
+    await press(/^Volume finished/)
+    expect(screen.getByText('The loudest peaks were lowered in 1 file.')).toBeOnTheScreen()
+    expect(screen.queryByText(/limited/)).toBeNull()
+  })
+
   it('plays a finished row', async () => {
     await showJob(['a.wav'])
     await press('Play a_convert')
