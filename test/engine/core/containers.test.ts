@@ -61,6 +61,13 @@ it.each([
   await expect(probe(writeBytes('fake.mp3', createContent()))).rejects.toThrow('[invalid_data]')
 })
 
+it('a WAV whose header says 2 Hz is invalid data', async () => {
+  const wav = readTone('wav')
+  wav.writeUInt32LE(2, 24)
+
+  await expect(probe(writeBytes('slow.wav', wav))).rejects.toThrow('[invalid_data]')
+})
+
 it('a missing file is not found', async () => {
   await expect(probe(getPath('missing.mp3'))).rejects.toThrow('[not_found]')
 })

@@ -2,6 +2,7 @@ import {
   createAttacks,
   createTone,
   findAttackTimesMs,
+  findClickTimesMs,
   getDurationMs,
   measureDominantFrequencyHz,
   measurePeakDbfs,
@@ -95,6 +96,27 @@ describe.each(['m4a', 'mka'])('a pause of 2 s in the timestamps of %s', extensio
     const { decodedDurationsMs } = await decode(path)
 
     expect(decodedDurationsMs[0]).toBeCloseTo((await probeTrack(path)).durationMs, -1)
+  })
+})
+
+describe('packets that are stamped with a wall clock', () => {
+  async function decodeWithOffsets(offsetSeconds: string) {
+    const options = ['-af', `asetnsamples=1024,asetpts='PTS+(${offsetSeconds})/TB'`, '-c:a', 'aac']
+    const tone = createTone({ durationMs: 3000 })
+    return (await decode(writeAudioFile(getPath('clock.m4a'), tone, options))).signal
+  }
+
+  it.each([
+    ['jitter', '0.015*mod(floor(T*10),2)'],
+    ['drift', '0.03*T'],
+  ])('get no silence for %s', async (_, offsetSeconds) => {
+    const signal = await decodeWithOffsets(offsetSeconds)
+
+    expect(findClickTimesMs(sliceSignal(signal, 100, 2900), 1000)).toEqual([])
+  })
+
+  it('get silence for many short dropouts', async () => {
+    expect(getDurationMs(await decodeWithOffsets('0.025*floor(T*10)'))).toBeGreaterThan(3600)
   })
 })
 
