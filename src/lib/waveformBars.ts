@@ -34,9 +34,11 @@ const MIN_BUCKETS_PER_BAR = 2
 const BAR_SIZES_PER_OCTAVE = 4
 /** Keeps the noise of a near-silent file from being scaled to the full height. */
 const MIN_FULL_SCALE = 0.05
-/** A bar of at least `MAX_MEAN_WEIGHT_MS` lies midway between its buckets' maximum and mean. */
-const MAX_MEAN_WEIGHT = 0.5
-const MAX_MEAN_WEIGHT_MS = 20_000
+/** The share of its buckets' mean in a bar of at least `MAX_MEAN_WEIGHT_MS`. */
+const MAX_MEAN_WEIGHT = 0.75
+const MAX_MEAN_WEIGHT_MS = 3000
+/** About the number of bars that show a whole file on a phone. */
+const SECTION_COUNT = 64
 
 export function createEmptySeries({ startMs, endMs, bucketCount }: BucketRange): PeakSeries {
   return { startMs, endMs, peaks: new Array<number>(bucketCount).fill(MISSING_PEAK) }
@@ -51,6 +53,28 @@ export function getFullScale(seriesList: PeakSeries[]): number {
   return seriesList
     .flatMap(series => series.peaks)
     .reduce((highest, peak) => Math.max(highest, peak), MIN_FULL_SCALE)
+}
+
+/** The mean peak of the loudest section that has been read. */
+export function getHighestMean({ peaks }: PeakSeries): number {
+  const sectionLength = Math.ceil(peaks.length / SECTION_COUNT)
+  let highestMean = MIN_FULL_SCALE
+  for (let index = 0; index < peaks.length; index += sectionLength) {
+    const section = peaks.slice(index, index + sectionLength)
+    const sum = section.reduce((total, peak) => total + Math.max(0, peak), 0)
+    highestMean = Math.max(highestMean, sum / sectionLength)
+  }
+  return highestMean
+}
+
+/**
+ * Moves from a range's maximum toward its mean as the range grows. Nearly every second of a
+ * mastered song reaches the same peak, so maxima alone would hide its verses and choruses.
+ */
+function blendTowardMean(maximum: number, mean: number, durationMs: number): number {
+  'worklet'
+  const meanWeight = MAX_MEAN_WEIGHT * Math.min(1, durationMs / MAX_MEAN_WEIGHT_MS)
+  return maximum + (mean - maximum) * meanWeight
 }
 
 export function getOverviewRange(durationMs: number): BucketRange {
@@ -75,11 +99,7 @@ export function getDetailRange(viewport: Viewport, durationMs: number): BucketRa
   return { startMs, endMs, bucketCount: Math.ceil((endMs - startMs) / bucketMs) }
 }
 
-/**
- * The amplitude to draw for a range, or `MISSING_PEAK` if one of its buckets is absent or not
- * loaded. It is their maximum, which moves toward their mean as the range grows, because the
- * maximum alone would draw hours of audio as a solid block.
- */
+/** The amplitude to draw for a range, or `MISSING_PEAK` if a bucket is absent or not loaded. */
 export function measureAmplitude(series: PeakSeries, startMs: number, endMs: number): number {
   'worklet'
   if (startMs < series.startMs || endMs > series.endMs) return MISSING_PEAK
@@ -96,8 +116,7 @@ export function measureAmplitude(series: PeakSeries, startMs: number, endMs: num
     peakSum += peak
   }
   const meanPeak = peakSum / Math.max(1, endIndex - firstIndex)
-  const meanWeight = MAX_MEAN_WEIGHT * Math.min(1, (endMs - startMs) / MAX_MEAN_WEIGHT_MS)
-  return highestPeak + (meanPeak - highestPeak) * meanWeight
+  return blendTowardMean(highestPeak, meanPeak, endMs - startMs)
 }
 
 export interface BarLayout {
@@ -112,6 +131,7 @@ export interface Waveform {
   /** Finer series. The first that covers a bar is used. */
   details: PeakSeries[]
   fullScale: number
+  highestMean: number
 }
 
 /** Bars lie on a grid of times, so that they move with the audio when the viewport scrolls. */
@@ -125,6 +145,7 @@ export function listBars(waveform: Waveform, viewport: Viewport, layout: BarLayo
   const firstIndex = Math.max(0, Math.floor((viewport.startMs - marginMs) / barMs))
   const lastMs = Math.min(durationMs, viewport.startMs + viewport.spanMs + marginMs)
   const allSeries = waveform.details.concat(waveform.overview)
+  const barScale = blendTowardMean(waveform.fullScale, waveform.highestMean, barMs)
 
   const bars: Bar[] = []
   for (let index = firstIndex; (index + 0.5) * barMs < lastMs; index++) {
@@ -134,7 +155,7 @@ export function listBars(waveform: Waveform, viewport: Viewport, layout: BarLayo
       if (peak === MISSING_PEAK) peak = measureAmplitude(series, index * barMs, endMs)
     }
     const timeMs = (index + 0.5) * barMs
-    const level = peak === MISSING_PEAK ? peak : clampNumber(peak / waveform.fullScale, 0, 1)
+    const level = peak === MISSING_PEAK ? peak : clampNumber(peak / barScale, 0, 1)
     bars.push({ timeMs, x: convertTimeToX(viewport, timeMs), level })
   }
   return bars

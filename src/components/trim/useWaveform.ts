@@ -6,6 +6,7 @@ import {
   createEmptySeries,
   getDetailRange,
   getFullScale,
+  getHighestMean,
   getOverviewRange,
   insertPeaks,
   MISSING_PEAK,
@@ -83,7 +84,12 @@ export function useWaveform(source: SourceFile, timeline: Timeline): WaveformSta
     const overview = overviews[0] ?? createEmptySeries(overviewRange)
     const loadedCount = overview.peaks.filter(peak => peak !== MISSING_PEAK).length
     return {
-      waveform: { overview, details, fullScale: getFullScale([overview, ...details]) },
+      waveform: {
+        overview,
+        details,
+        fullScale: getFullScale([overview, ...details]),
+        highestMean: getHighestMean(overview),
+      },
       progress: loadedCount / overviewRange.bucketCount,
       errorMessage,
     }

@@ -3,6 +3,7 @@ import {
   createEmptySeries,
   getDetailRange,
   getFullScale,
+  getHighestMean,
   insertPeaks,
   listBars,
   measureAmplitude,
@@ -11,7 +12,7 @@ import {
 
 const THREE_HOURS_MS = 3 * 3_600_000
 const SERIES = { startMs: 0, endMs: 4096, peaks: [0.1, 0.4, 0.2, MISSING_PEAK] }
-const WAVEFORM = { overview: SERIES, details: [], fullScale: 0.4 }
+const WAVEFORM = { overview: SERIES, details: [], fullScale: 0.4, highestMean: 0.4 }
 const VIEWPORT = { startMs: 0, spanMs: 4096, width: 40 }
 const LAYOUT = { pitch: 10, margin: 0 }
 
@@ -31,9 +32,18 @@ test.each([
   expect(measureAmplitude(SERIES, startMs, endMs)).toBeCloseTo(expectedPeak)
 })
 
-test('a long bar lies midway between the maximum and the mean', () => {
+test('a long bar lies three quarters of the way from the maximum to the mean', () => {
   const series = { startMs: 0, endMs: 60_000, peaks: [1, 0, 0, 0] }
-  expect(measureAmplitude(series, 0, 60_000)).toBe(0.625)
+  expect(measureAmplitude(series, 0, 60_000)).toBe(0.4375)
+})
+
+test('a chorus fills the height, and a verse with the same peaks does not', () => {
+  const verse = Array.from({ length: 64 }, (_, index) => (index % 2 === 0 ? 1 : 0))
+  const chorus = Array.from({ length: 64 }, (_, index) => (index % 2 === 0 ? 1 : 0.5))
+  const overview = { startMs: 0, endMs: 8192, peaks: [...verse, ...chorus] }
+  const waveform = { overview, details: [], fullScale: 1, highestMean: getHighestMean(overview) }
+  const bars = listBars(waveform, { startMs: 0, spanMs: 8192, width: 20 }, LAYOUT)
+  expect(bars.map(bar => bar.level)).toEqual([expect.closeTo(0.77), 1])
 })
 
 test('the noise of a near-silent file is not scaled to the full height', () => {
