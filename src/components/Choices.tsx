@@ -1,6 +1,6 @@
 import { createThemedStyles, METRICS } from '@app/theme'
 import type { ReactElement } from 'react'
-import { View, type StyleProp, type ViewStyle } from 'react-native'
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -28,10 +28,12 @@ interface ChoiceButtonProps {
 
 /** Four labels must fit side by side on a 320-point screen. */
 const MAX_FONT_SCALE = 1.3
+const MIN_WIDTH_FOR_LARGE_LABELS = 360
 
 function ChoiceButton({ choice, isSelected, onPress, style }: ChoiceButtonProps): ReactElement {
   const styles = useStyles()
   const { label, detail } = choice
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_LABELS
   const textProps = {
     color: isSelected ? 'onPrimary' : undefined,
     numberOfLines: 1,
@@ -46,7 +48,7 @@ function ChoiceButton({ choice, isSelected, onPress, style }: ChoiceButtonProps)
       onPress={onPress}
       style={[styles.choice, style, isSelected && styles.selectedChoice]}
     >
-      <Text variant="strong" {...textProps}>
+      <Text variant={isNarrow ? 'label' : 'strong'} {...textProps}>
         {label}
       </Text>
       {detail !== undefined && (

@@ -6,15 +6,21 @@ import { Touchable } from './Touchable'
 
 interface SectionHeadingProps {
   title: string
+  maxLineCount?: number
   /** Shown at the right, such as a total. */
   note?: string
   action?: { label: string; onPress: () => void }
 }
 
-export function SectionHeading({ title, note, action }: SectionHeadingProps): ReactElement {
+export function SectionHeading({
+  title,
+  maxLineCount = 2,
+  note,
+  action,
+}: SectionHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+      <Text role="heading" variant="heading" numberOfLines={maxLineCount} style={styles.title}>
         {title}
       </Text>
       {note !== undefined && (

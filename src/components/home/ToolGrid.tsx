@@ -7,12 +7,15 @@ import { Text } from '../Text'
 import { ToolIcon } from '../ToolIcon'
 import { Touchable } from '../Touchable'
 
-const MIN_WIDTH_FOR_FOUR_COLUMNS = 640
+/** From this width, a landscape window has four columns and a portrait one has larger tiles. */
+const MIN_WIDE_WIDTH = 640
 
 export function ToolGrid({ onSelect }: { onSelect: (tool: ToolId) => void }): ReactElement {
   const styles = useStyles()
-  const { width, fontScale } = useWindowDimensions()
-  const cellWidth = width / fontScale >= MIN_WIDTH_FOR_FOUR_COLUMNS ? '25%' : '50%'
+  const { width, height, fontScale } = useWindowDimensions()
+  const isWide = width / fontScale >= MIN_WIDE_WIDTH
+  const cellWidth = isWide && width > height ? '25%' : '50%'
+  const hasLargeTiles = isWide && width <= height
   return (
     <View style={styles.grid}>
       {TOOL_IDS.map(tool => (
@@ -20,13 +23,19 @@ export function ToolGrid({ onSelect }: { onSelect: (tool: ToolId) => void }): Re
           <Touchable
             aria-label={`${TOOLS[tool].title}, ${TOOLS[tool].description}`}
             onPress={() => onSelect(tool)}
-            style={styles.tile}
+            style={[styles.tile, hasLargeTiles && styles.largeTile]}
           >
             <ToolIcon tool={tool} />
-            <Text variant="subheading" maxFontSizeMultiplier={1.5} style={styles.title}>
+            <Text
+              variant={hasLargeTiles ? 'title' : 'subheading'}
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
               {TOOLS[tool].title}
             </Text>
-            <Text variant="detail">{TOOLS[tool].description}</Text>
+            <Text variant={hasLargeTiles ? 'body' : 'detail'} color="secondaryText">
+              {TOOLS[tool].description}
+            </Text>
           </Touchable>
         </View>
       ))}
@@ -44,5 +53,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: METRICS.cardRadius,
     backgroundColor: colors.card,
   },
+  largeTile: { padding: 2 * METRICS.cardPadding },
   title: { marginTop: 9, marginBottom: 1 },
 }))

@@ -72,6 +72,7 @@ function TrimEditor({
     >
       <SectionHeading
         title={splitFileName(source.originalName).baseName}
+        maxLineCount={1}
         note={formatDuration(durationMs)}
       />
       <WaveformEditor

@@ -26,8 +26,11 @@ const TARGET_CHOICES = Object.entries(LOUDNESS_TARGETS_LUFS).map(([name, value])
 function NormalizeTarget(): ReactElement {
   return (
     <View style={styles.normalizeTarget}>
-      <Text variant="title" color="primary" isCentered>
-        {NORMALIZE_TARGET_DBFS} dBFS peak, per file
+      <Text variant="figure" color="primary" isCentered>
+        {NORMALIZE_TARGET_DBFS}
+        <Text variant="figure" color="primary" style={styles.normalizeUnit}>
+          {' dBFS peak, per file'}
+        </Text>
       </Text>
       <Text variant="detail" isCentered>
         As loud as each file can be without distortion
@@ -93,5 +96,6 @@ export function VolumeOptions({ request, onChange }: ToolOptionsProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  normalizeTarget: { gap: 2, paddingVertical: 20 },
+  normalizeTarget: { paddingVertical: 10 },
+  normalizeUnit: { fontSize: 20 },
 })
