@@ -8,6 +8,7 @@ import {
   getDurationMs,
   measureDominantFrequencyHz,
   measureLoudness,
+  probeFile,
   readAudioPackets,
   writeAudioFile,
   writeVideoFile,
@@ -27,6 +28,20 @@ async function waitForPlayback(app: AppDriver, previousPath: string | null = nul
   await expect.poll(() => app.getPlayerPositionMs()).toBeGreaterThan(0)
   return (await app.getPlayerFilePath())!
 }
+
+test('a 30 s WAV becomes a 192 kbps MP3 that plays in Outputs', async ({ app, getSourcePath }) => {
+  const speech = createSpeechLike({ durationMs: 30_000, channelCount: 1 })
+  await app.openOptions('Convert', [writeAudioFile(getSourcePath('Memo.wav'), speech)])
+  await app.runJob()
+  await app.tapButton('View outputs')
+  await expect(app.getControl('heading', 'Outputs')).toBeVisible()
+
+  await app.tapButton('Play Memo_convert')
+
+  const playingPath = await waitForPlayback(app)
+  expect(playingPath).toBe(app.getOutputPath('Memo_convert.mp3'))
+  expect(probeFile(playingPath)).toMatchObject({ codec: 'mp3', bitrateKbps: 192 })
+})
 
 test('a video shared from another app is extracted in its original quality', async ({
   app,

@@ -22,6 +22,7 @@ test('Convert, from Home to Outputs', async ({ app, transcoder, touchscreen, cap
   await captureState('summary-completed')
 
   await app.tapButton('View outputs')
+  await app.waitForText('Today')
   await app.tapButton('Play Harbor Lights_convert')
   const seekBarCenter = await getCenter(app.getControl('slider', 'Playback position'))
   await touchscreen.dragFinger({ ...seekBarCenter, x: seekBarCenter.x - 50 }, seekBarCenter)
@@ -48,12 +49,11 @@ test('Trim', async ({ app, captureState }) => {
   await captureState('trim')
 })
 
-test('Merge', async ({ app, captureState }) => {
+test('the other tools', async ({ app, captureState }) => {
   await app.openOptions('Merge', [BACKING_TRACK, INTERVIEW, VOICE_MEMO])
   await captureState('merge')
-})
+  await app.returnHome()
 
-test('the other tools', async ({ app, captureState }) => {
   await app.openOptions('Extract from Video', [VIDEO])
   await captureState('extract')
   await app.returnHome()

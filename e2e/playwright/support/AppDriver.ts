@@ -95,8 +95,11 @@ export class AppDriver {
   }
 
   async returnHome(): Promise<void> {
-    do await this.tapButton('Back')
-    while (!(await this.getText('Recent outputs').isVisible()))
+    do {
+      const backButton = (await this.getControl('button', 'Back').elementHandle())!
+      await backButton.tap()
+      await backButton.waitForElementState('hidden')
+    } while (!(await this.getText('Recent outputs').isVisible()))
   }
 
   /** From Home to the tool's File Picker, with `files` picked. */

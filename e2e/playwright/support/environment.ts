@@ -10,7 +10,7 @@ export const SCREENSHOT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots')
 export const PREVIEW_PORT = Number(process.env.SOUNDWRIGHT_E2E_PORT ?? 8181)
 
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter)
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter)
   const executablePath = CHROMIUM_COMMANDS.flatMap(command =>
     directories.map(directory => path.join(directory, command)),
   ).find(candidate => existsSync(candidate))

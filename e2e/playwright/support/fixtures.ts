@@ -53,6 +53,7 @@ export const test = baseTest.extend<DeviceOptions & Fixtures>({
     await provide(new Touchscreen(page, await context.newCDPSession(page)))
   },
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from it.
   async getSourcePath({}, provide, testInfo) {
     const directory = testInfo.outputPath('sources')
     mkdirSync(directory)
