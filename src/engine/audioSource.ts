@@ -28,7 +28,7 @@ export function getWholeRange(source: AudioSource): TimeRange {
   return { startMs: 0, endMs: source.exactDurationMs }
 }
 
-/** Screens know the duration in whole milliseconds, so a range that ends there includes the rest. */
+/** Screens round the duration to milliseconds, so a range that ends there includes the rest. */
 export function isAtSourceEnd(source: AudioSource, timeMs: number): boolean {
   return timeMs >= Math.min(source.exactDurationMs, Math.round(source.exactDurationMs))
 }
