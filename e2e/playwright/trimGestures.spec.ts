@@ -33,17 +33,19 @@ test('a dragged handle follows the finger and snaps to 10 ms', async ({ app, tou
 })
 
 test('a pinch zooms around the fingers and keeps the selection', async ({ app, touchscreen }) => {
-  await app.typeValue('Start', '6')
-  await app.typeValue('End', '10')
+  await app.typeValue('Start', '7')
+  await app.typeValue('End', '11')
   const before = await getHandleCenters(app)
   const center = { ...before.start, x: (before.start.x + before.end.x) / 2 }
+  // In a browser, Gesture Handler measures the focal point from the page's edge and not from the
+  // view's, and it activates only after the gap has grown by about 50 points.
+  const waveformX = (await app.page.getByTestId('waveform').boundingBox())!.x
 
-  // In a browser, the pinch activates only after the gap has grown by about 50 points.
-  await touchscreen.pinchAround(center, 40, 280)
+  await touchscreen.pinchAround({ ...center, x: center.x - waveformX }, 40, 280)
 
   const after = await getHandleCenters(app)
   expect(after.end.x - after.start.x).toBeGreaterThan(2 * (before.end.x - before.start.x))
-  expectWithin((after.start.x + after.end.x) / 2, center.x, 10)
-  expect(await getHandleTimeMs(app, 'Start handle')).toBe(6000)
-  expect(await getHandleTimeMs(app, 'End handle')).toBe(10_000)
+  expectWithin((after.start.x + after.end.x) / 2, center.x, 2)
+  expect(await getHandleTimeMs(app, 'Start handle')).toBe(7000)
+  expect(await getHandleTimeMs(app, 'End handle')).toBe(11_000)
 })
