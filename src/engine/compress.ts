@@ -19,13 +19,17 @@ export async function writeCompressedOutput(renderer: Renderer): Promise<Transco
   if (!isCorrectable || targetKbps === null) return result
 
   let bitrateKbps = targetKbps
-  for (let correctionCount = 0; correctionCount < MAX_CORRECTION_COUNT; correctionCount++) {
+  let best = { bitrateKbps, error: Infinity }
+  for (let correctionCount = 0; ; correctionCount++) {
     const ratio = ((await renderer.probeOutput()).bitrateKbps ?? targetKbps) / targetKbps
     // A first encode that falls short had no use for more bits; a later one was overcorrected.
     const error = correctionCount === 0 ? ratio - 1 : Math.abs(ratio - 1)
-    if (error <= MAX_BITRATE_ERROR) break
+    if (error < best.error) best = { bitrateKbps, error }
+    if (error <= MAX_BITRATE_ERROR || correctionCount === MAX_CORRECTION_COUNT) break
     bitrateKbps /= ratio
     result = await renderer.writeOutput(DITHER_FILTERS, { bitrateKbps })
   }
-  return result
+  // The size does not always follow the requested bitrate, so an earlier attempt can be closest.
+  if (best.bitrateKbps === bitrateKbps) return result
+  return renderer.writeOutput(DITHER_FILTERS, { bitrateKbps: best.bitrateKbps })
 }

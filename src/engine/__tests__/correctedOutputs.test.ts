@@ -60,6 +60,10 @@ describe('Compress at 96 kbps', () => {
     { measuredKbps: [60], expectedBps: ['96000'] },
     { measuredKbps: [128, 98], expectedBps: ['96000', '72000'] },
     { measuredKbps: [128, 72, 96], expectedBps: ['96000', '72000', '96000'] },
+    {
+      measuredKbps: [108, 128, 80, 120],
+      expectedBps: ['96000', '85333', '64000', '76800', '96000'],
+    },
   ])('requests $expectedBps when the files have $measuredKbps kbps', async testCase => {
     const transcoder = createMockTranscoder()
     for (const bitrateKbps of testCase.measuredKbps) {
