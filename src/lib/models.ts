@@ -55,7 +55,7 @@ export interface MediaInfo {
   /** The lower-case name that users know, such as `m4a`, `opus` or `mov`. */
   container: string
   kind: MediaKind
-  /** The output format with this container and codec, if there is one. */
+  /** The output format that has this container, if any. ALAC and M4B both give `m4a`. */
   format: OutputFormat | null
   durationMs: number
   sampleRate: number
