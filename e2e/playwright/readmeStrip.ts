@@ -5,7 +5,7 @@ import { PROJECT_DIRECTORY, SCREENSHOT_DIRECTORY } from './support/environment'
 
 const SCREENSHOT_NAMES = [
   'home.light',
-  'trim.dark',
+  'trim-zoomed-playing.dark',
   'speed.light',
   'progress-running.dark',
   'outputs-playing.light',
