@@ -5,7 +5,7 @@ import {
   MAX_SOURCE_DURATION_MS,
   MAX_SOURCE_SAMPLE_RATE_HZ,
 } from '@app/lib/limits'
-import type { MediaInfo } from '@app/lib/models'
+import { NO_AUDIO, type MediaInfo } from '@app/lib/models'
 import type { AudioTrack, ProbeReport } from './NativeTranscoder'
 import { selectTags } from './tags'
 
@@ -56,24 +56,11 @@ function checkLimits({ durationMs, channelCount, sampleRateHz }: AudioTrack): vo
   }
 }
 
-function describeVideoWithoutAudio(report: ProbeReport): MediaInfo {
-  return {
-    container: getContainerName(report),
-    kind: 'video',
-    format: null,
-    durationMs: 0,
-    sampleRate: 0,
-    channels: 0,
-    bitrateKbps: null,
-    hasAudioTrack: false,
-    track: null,
-  }
-}
-
 /** Throws for a file that no tool can process. */
 export function createMediaInfo(report: ProbeReport): MediaInfo {
   if (report.audioTracks.length === 0) {
-    if (report.hasVideoTrack) return describeVideoWithoutAudio(report)
+    if (report.hasVideoTrack)
+      return { ...NO_AUDIO, container: getContainerName(report), kind: 'video' }
     throw new AppError('damaged_file', 'the file has neither an audio nor a video track')
   }
   const track = selectTrack(report.audioTracks)

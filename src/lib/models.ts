@@ -65,6 +65,17 @@ export interface MediaInfo {
   track: SourceTrack | null
 }
 
+/** The audio fields of a file that is unreadable or has no audio track. */
+export const NO_AUDIO: Omit<MediaInfo, 'container' | 'kind'> = {
+  format: null,
+  durationMs: 0,
+  sampleRate: 0,
+  channels: 0,
+  bitrateKbps: null,
+  hasAudioTrack: false,
+  track: null,
+}
+
 export interface SourceFile extends MediaInfo {
   id: string
   /** The app's own copy, never the user's original. */

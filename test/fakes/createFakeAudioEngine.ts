@@ -1,6 +1,6 @@
 import type { AudioEngine, EngineItem, ProgressListener } from '@app/engine/AudioEngine'
 import { AppError } from '@app/lib/errors'
-import type { MediaInfo } from '@app/lib/models'
+import { NO_AUDIO, type MediaInfo } from '@app/lib/models'
 import { resolveOutputAudio } from '@app/lib/outputAudio'
 import type { MemoryFileStore } from './createMemoryFileStore'
 
@@ -31,17 +31,7 @@ export const DEFAULT_MEDIA: MediaInfo = {
   },
 }
 
-export const VIDEO_WITHOUT_AUDIO: Partial<MediaInfo> = {
-  container: 'mov',
-  kind: 'video',
-  format: null,
-  durationMs: 0,
-  sampleRate: 0,
-  channels: 0,
-  bitrateKbps: null,
-  hasAudioTrack: false,
-  track: null,
-}
+export const VIDEO_WITHOUT_AUDIO: MediaInfo = { ...NO_AUDIO, container: 'mov', kind: 'video' }
 
 function createPeaks(count: number) {
   return Array.from({ length: count }, (_, index) => 0.2 + (index % 5) * 0.15)

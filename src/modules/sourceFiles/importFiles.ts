@@ -1,5 +1,5 @@
 import { ERROR_MESSAGES, getErrorCode, type ErrorCode } from '@app/lib/errors'
-import type { MediaInfo, SourceFile } from '@app/lib/models'
+import { NO_AUDIO, type MediaInfo, type SourceFile } from '@app/lib/models'
 import { splitFileName } from '@app/lib/names'
 import { TOOLS } from '@app/lib/tools'
 import type { PickedFile } from '@app/services/FilePicker'
@@ -18,17 +18,7 @@ import {
   type SourceEntry,
 } from './sourceFilesSlice'
 
-const UNREADABLE_MEDIA: MediaInfo = {
-  container: '',
-  kind: 'audio',
-  format: null,
-  durationMs: 0,
-  sampleRate: 0,
-  channels: 0,
-  bitrateKbps: null,
-  hasAudioTrack: false,
-  track: null,
-}
+const UNREADABLE_MEDIA: MediaInfo = { ...NO_AUDIO, container: '', kind: 'audio' }
 
 function createEntry(file: PickedFile, { fileStore, generateUuid }: ThunkContext): SourceEntry {
   const id = generateUuid()
