@@ -1,5 +1,6 @@
 import {
   concatSignals,
+  createAttacks,
   createNoise,
   createSignal,
   createSilence,
@@ -88,6 +89,17 @@ it('the 48 peaks follow the output', async () => {
     ...Array(24).fill('0.0'),
     ...Array(24).fill('0.5'),
   ])
+})
+
+it('the 48 peaks tell steady sound from short bursts of the same peak', async () => {
+  const signal = concatSignals([
+    createTone({ durationMs: 24_000 }),
+    createAttacks({ durationMs: 24_000, intervalMs: 500 }),
+  ])
+
+  const { peaks } = await decode(writeAudioFile(getPath('two-sections.wav'), signal))
+
+  expect(peaks[36]).toBeLessThan(peaks[12] / 2)
 })
 
 describe('a loudness analysis', () => {
