@@ -1,5 +1,6 @@
 import { useAppSelector } from '@app/hooks/useAppStore'
 import { useExcerptPlayback } from '@app/hooks/useExcerptPlayback'
+import { useLevelPrefetch } from '@app/hooks/useLevelPrefetch'
 import { useSettledChange } from '@app/hooks/useSettledChange'
 import type { JobRequest } from '@app/lib/jobRequests'
 import { toPercent } from '@app/lib/labels'
@@ -37,6 +38,7 @@ function SourcePreview({ request, source }: SourcePreviewProps): ReactElement {
   const isMeasuring = hasTargetLevel && renderProgress !== null
   const playPreview = (): void => playback.play({ ...request, sources: [source] }, range)
 
+  useLevelPrefetch(request, source, hasTargetLevel && !isActive)
   useSettledChange(JSON.stringify([params, range]), () => {
     if (isActive) playPreview()
   })

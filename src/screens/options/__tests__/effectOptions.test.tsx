@@ -47,6 +47,14 @@ describe('Volume', () => {
     expect(run.mock.calls[0][0].params.gainDb).toBe(-4.5)
   })
 
+  it('starts to measure the file when Loudness is chosen, without playing it', async () => {
+    const { services } = await renderOptions('volume')
+    const renderExcerpt = jest.spyOn(services.audioEngine, 'renderExcerpt')
+    await press('Loudness', 'radio')
+    expect(renderExcerpt.mock.lastCall[0].params.volumeMode).toBe('loudness')
+    expect(services.audioPlayer.loadedUri).toBeNull()
+  })
+
   it('disables Run for a gain out of range', async () => {
     await renderOptions('volume')
     await typeText('Gain in dB', '45')
