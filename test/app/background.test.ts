@@ -1,6 +1,7 @@
 import { selectCanContinueInBackground } from '@app/modules/jobs/jobSelectors'
+import { retryFailedItems } from '@app/modules/jobs/jobThunks'
 import { selectOutputs } from '@app/modules/outputs/outputsSlice'
-import { createFakeServices } from '@test/fakes/createFakeServices'
+import { createFakeServices, createUserFile } from '@test/fakes/createFakeServices'
 import { flushPromises, launchFakeApp } from '@test/fakes/launchFakeApp'
 
 async function startSlowJob(services = createFakeServices()) {
@@ -49,6 +50,19 @@ test('the notification shows the overall progress', async () => {
     text: 'File 1 of 2',
     progress: 0.125,
   })
+})
+
+test('the notification names the file that a retry is processing', async () => {
+  const { services, runJob, dispatch } = await launchFakeApp()
+  const failingFile = createUserFile(services, 'a.wav', { runErrorCode: 'storage_full' })
+  const jobId = await runJob('convert', [failingFile, 'b.wav', 'c.wav'])
+  services.fileStore.files.forEach(file => delete file.runErrorCode)
+  services.audioEngine.isSlow = true
+  void dispatch(retryFailedItems(jobId))
+  await flushPromises()
+  services.audioEngine.advanceStep()
+  await flushPromises()
+  expect(services.backgroundJob.update.mock.lastCall[0].text).toBe('File 1 of 3')
 })
 
 test("the notification's Cancel cancels the job without a further notification", async () => {

@@ -32,9 +32,3 @@ export function describeOutcome(job: Job): JobOutcome {
       return { title: 'That didn’t work', icon: 'exclamation-thick', tone: 'error' }
   }
 }
-
-/** "File 3 of 4". */
-export function describePosition({ items }: Job): string {
-  const nextIndex = items.findIndex(({ state }) => state === 'processing' || state === 'pending')
-  return `File ${nextIndex === -1 ? items.length : nextIndex + 1} of ${items.length}`
-}

@@ -4,10 +4,11 @@ import { TOOLS } from '@app/lib/tools'
 import type { BackgroundStatus, BackgroundSummary } from '@app/services/BackgroundJob'
 import type { AppThunk, RootState, StartListening } from '@app/store'
 import { saveRecords } from '../persistence/persistenceListener'
+import { describePosition, summarizeJob } from './jobLabels'
 import { selectJob, selectJobProgress, selectRunningJob } from './jobSelectors'
 import { setCanContinueInBackground } from './jobsSlice'
 import { cancelJob } from './jobThunks'
-import { isActiveJob, summarizeJob } from './jobTransitions'
+import { isActiveJob } from './jobTransitions'
 
 function selectCurrentJob(state: RootState): Job | undefined {
   return selectRunningJob(state) ?? state.jobs.jobs.find(isActiveJob)
@@ -16,10 +17,9 @@ function selectCurrentJob(state: RootState): Job | undefined {
 function selectStatus(state: RootState): BackgroundStatus | null {
   const job = selectCurrentJob(state)
   if (job === undefined) return null
-  const startedCount = job.items.filter(item => item.state !== 'pending').length
   return {
     title: TOOLS[job.tool].progressTitle,
-    text: `File ${Math.max(startedCount, 1)} of ${job.items.length}`,
+    text: describePosition(job),
     progress: selectJobProgress(state, job.id),
   }
 }

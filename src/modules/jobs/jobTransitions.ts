@@ -9,13 +9,6 @@ export function countItems(job: Job, state: ItemState): number {
   return job.items.filter(item => item.state === state).length
 }
 
-/** "2 succeeded, 1 failed", and the cancelled items if there are any. */
-export function summarizeJob(job: Job): string {
-  const summary = `${countItems(job, 'done')} succeeded, ${countItems(job, 'error')} failed`
-  const cancelledCount = countItems(job, 'cancelled')
-  return cancelledCount === 0 ? summary : `${summary}, ${cancelledCount} cancelled`
-}
-
 export function getFailureFields(
   code: ErrorCode,
 ): Pick<JobItem, 'state' | 'errorCode' | 'errorMessage'> {
