@@ -1,6 +1,7 @@
 import { ERROR_MESSAGES } from '@app/lib/errors'
 import { selectCanRetry, selectJobProgress } from '@app/modules/jobs/jobSelectors'
 import { cancelJob, closeSummary, retryFailedItems, startJob } from '@app/modules/jobs/jobThunks'
+import { selectNotice } from '@app/modules/noticesSlice'
 import { updateSettings } from '@app/modules/settingsSlice'
 import { discardDraft } from '@app/modules/sourceFiles/draftThunks'
 import { selectJobRequest } from '@app/modules/sourceFiles/sourceFilesSlice'
@@ -43,6 +44,11 @@ describe('a batch', () => {
     expect(app.getJob(await app.runJob('extract', [video])).state).toBe('failed')
   })
 
+  test('plays one haptic tap when it ends', async () => {
+    await app.runJob('convert', ['a.wav', 'b.wav'])
+    expect(app.services.haptics.playCompletion).toHaveBeenCalledTimes(1)
+  })
+
   test('weights its progress by duration', async () => {
     app.services.audioEngine.isSlow = true
     const long = createUserFile(app.services, 'long.wav', { media: { durationMs: 90_000 } })
@@ -62,13 +68,17 @@ describe('a batch', () => {
 })
 
 describe('an item', () => {
-  test.each(['unsupported_codec', 'damaged_file', 'silent_file', 'storage_full'])(
-    'that fails with %s has its plain message',
-    async code => {
-      const jobId = await app.runJob('convert', [createFailingFile(code)])
-      expect(app.getJob(jobId).items[0].errorMessage).toBe(ERROR_MESSAGES[code])
-    },
-  )
+  test.each([
+    ['unsupported_codec', "This file uses a codec the app can't read."],
+    ['damaged_file', 'The file appears damaged or incomplete.'],
+    ['file_unavailable', 'The original file is no longer available; pick it again.'],
+    ['no_audio_track', 'This video has no audio track.'],
+    ['silent_file', 'File is silent.'],
+    ['storage_full', 'Not enough storage — free up some space and try again.'],
+  ])('that fails with %s has its plain message', async (code, expectedMessage) => {
+    const jobId = await app.runJob('convert', [createFailingFile(code)])
+    expect(app.getJob(jobId).items[0].errorMessage).toBe(expectedMessage)
+  })
 
   test('whose source was deleted before Run asks to pick it again', async () => {
     await app.prepareDraft('convert', ['a.wav'])
@@ -194,6 +204,13 @@ describe('after a failure', () => {
     await app.dispatch(retryFailedItems(jobId))
     expect(app.getJob(jobId).state).toBe('completed')
     expect(listNames('outputs')).toEqual(['good_convert.mp3', 'bad_convert.mp3'])
+  })
+
+  test('Retry failed is refused while space is short', async () => {
+    app.services.fileStore.freeBytes = 0
+    await app.dispatch(retryFailedItems(jobId))
+    expect(selectNotice(app.getState())).toBe('Not enough storage — free up 2 MB.')
+    expect(selectCanRetry(app.getState(), jobId)).toBe(true)
   })
 
   test('closing the summary deletes the copy and ends retries', async () => {

@@ -45,6 +45,22 @@ it('a selection that ends before it starts is rejected', () => {
   expect(() => createPlan({ tool: 'trim', trimStartMs: 2000, trimEndMs: 1000 })).toThrow('invalid')
 })
 
+it.each([
+  ['low', 2],
+  ['medium', 4],
+  ['high', 6],
+  ['max', 9],
+] as const)('OGG at %s is encoded at q%i', (preset, quality) => {
+  const lambdaPerQuality = 118
+  const { encoder } = createPlan({ tool: 'convert', outputFormat: 'ogg', preset })
+  expect(encoder.options.global_quality).toBe(`${quality * lambdaPerQuality}`)
+})
+
+it('FLAC is encoded at level 5', () => {
+  const { encoder } = createPlan({ tool: 'convert', outputFormat: 'flac' })
+  expect(encoder.options.compression_level).toBe('5')
+})
+
 it('WAV becomes RF64 when it needs to', () => {
   expect(createPlan({ tool: 'convert', outputFormat: 'wav' }).muxerOptions.rf64).toBe('auto')
 })

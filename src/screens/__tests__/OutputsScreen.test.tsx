@@ -33,6 +33,11 @@ describe('list', () => {
     expect(screen.getByText('WAV · 0:30 · 0.72 MB · Pitch −2')).toBeOnTheScreen()
   })
 
+  it('says that outputs live only in the app', async () => {
+    await showOutputs()
+    expect(screen.getByText(/^Outputs live only in this app/)).toBeOnTheScreen()
+  })
+
   it('filters by tool', async () => {
     await showOutputs()
     await press('Convert', 'radio')

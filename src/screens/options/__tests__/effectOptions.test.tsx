@@ -3,6 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { adjust, getRunButton, renderOptions, typeText } from './renderOptions'
 
 describe('Speed', () => {
+  it('offers six presets', async () => {
+    await renderOptions('speed')
+    const presets = screen.getAllByRole('radio').map(preset => preset.props.accessibilityLabel)
+    expect(presets).toEqual(['0.5x', '0.75x', '1x', '1.25x', '1.5x', '2x'])
+  })
+
   it('shows the duration that a preset gives', async () => {
     await renderOptions('speed')
     await press('2x', 'radio')

@@ -3,8 +3,13 @@ import { actAndFlush, press } from '@test/ui/renderApp'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { adjust, createMedia, getRunButton, renderOptions, UNREADABLE_FILE } from './renderOptions'
 
-// The test double lacks functions that Merge's sortable list calls.
-jest.unmock('react-native-reanimated')
+// The test double lacks functions that Merge's sortable list calls, so the real library runs.
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated')
+  // Jest has no native scroll view whose offset could be observed.
+  const useScrollViewOffset = () => reanimated.useSharedValue(0)
+  return { ...reanimated, __esModule: true, useScrollViewOffset }
+})
 
 const HOUR_MS = 3_600_000
 const AAC_VIDEO = createMedia('mp4', { kind: 'video', format: null }, 'aac')
@@ -123,6 +128,19 @@ describe('Merge', () => {
 })
 
 describe('Compress', () => {
+  it('starts on Music at Medium', async () => {
+    await renderOptions('compress')
+    expect(screen.getByRole('radio', { name: 'Music, Stereo' })).toBeChecked()
+    expect(screen.getByRole('radio', { name: 'Medium, 96 kbps' })).toBeChecked()
+  })
+
+  it('explains the levels', async () => {
+    await renderOptions('compress')
+    expect(
+      screen.getByLabelText('Low is the smallest file, High the best sound.'),
+    ).toBeOnTheScreen()
+  })
+
   it('estimates each file and the total', async () => {
     await renderOptions('compress', {
       'a.wav': { sizeBytes: 10_000_000, media: { durationMs: 60_000 } },
