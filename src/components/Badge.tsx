@@ -1,6 +1,6 @@
 import { createThemedStyles, METRICS, useAppTheme } from '@app/theme'
 import type { ReactElement } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator, View, type ViewProps } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 
@@ -16,6 +16,10 @@ const TONE_BACKGROUNDS = {
 
 export type BadgeTone = keyof typeof TONE_BACKGROUNDS
 
+export function Badge({ style, ...viewProps }: ViewProps): ReactElement {
+  return <View {...viewProps} style={[useStyles().tile, style]} />
+}
+
 interface IconBadgeProps {
   icon: IconName
   tone?: BadgeTone
@@ -30,15 +34,15 @@ export function IconBadge({
   const styles = useStyles()
   const backgroundColor = useAppTheme().colors[TONE_BACKGROUNDS[tone]]
   return (
-    <View style={[styles.tile, styles[shape], { backgroundColor }]}>
+    <Badge style={[styles[shape], { backgroundColor }]}>
       <Icon name={icon} size={shape === 'largeCircle' ? 42 : 22} color={tone} />
-    </View>
+    </Badge>
   )
 }
 
 export function FormatBadge({ format }: { format: string }): ReactElement {
   return (
-    <View style={useStyles().tile}>
+    <Badge>
       <Text
         variant="badge"
         color="primary"
@@ -48,16 +52,16 @@ export function FormatBadge({ format }: { format: string }): ReactElement {
       >
         {format.toUpperCase()}
       </Text>
-    </View>
+    </Badge>
   )
 }
 
 export function SpinnerBadge(): ReactElement {
   const { colors } = useAppTheme()
   return (
-    <View aria-hidden style={useStyles().tile}>
+    <Badge aria-hidden>
       <ActivityIndicator color={colors.primary} />
-    </View>
+    </Badge>
   )
 }
 

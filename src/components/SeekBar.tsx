@@ -3,7 +3,7 @@ import { METRICS } from '@app/theme'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import { getAdjustableProps } from './options/getAdjustableProps'
+import { getAdjustableProps } from './getAdjustableProps'
 import { WaveformBars } from './WaveformBars'
 
 interface SeekBarProps {

@@ -1,3 +1,4 @@
+import { MIN_FULL_SCALE } from '@app/lib/waveformBars'
 import { createThemedStyles } from '@app/theme'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -12,8 +13,6 @@ interface WaveformBarsProps {
 }
 
 const MIN_BAR_HEIGHT = 3
-/** Keeps the noise of a near-silent file from being scaled to the full height. */
-const MIN_FULL_SCALE = 0.05
 
 function resamplePeaks(peaks: readonly number[], barCount: number): number[] {
   const peaksPerBar = peaks.length / barCount

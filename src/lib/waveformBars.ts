@@ -33,7 +33,7 @@ const MIN_BUCKETS_PER_BAR = 2
 /** Bar durations are quantized, so that bars keep their shape through most frames of a pinch. */
 const BAR_SIZES_PER_OCTAVE = 4
 /** Keeps the noise of a near-silent file from being scaled to the full height. */
-const MIN_FULL_SCALE = 0.05
+export const MIN_FULL_SCALE = 0.05
 /** The share of its buckets' mean in a bar of at least `MAX_MEAN_WEIGHT_MS`. */
 const MAX_MEAN_WEIGHT = 0.75
 const MAX_MEAN_WEIGHT_MS = 3000

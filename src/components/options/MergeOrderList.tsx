@@ -10,7 +10,7 @@ import Sortable from 'react-native-sortables'
 import { Icon } from '../Icon'
 import { Row } from '../Row'
 import { Text } from '../Text'
-import { getAdjustableProps } from './getAdjustableProps'
+import { getAdjustableProps } from '../getAdjustableProps'
 import { OptionsScrollContext } from './OptionsLayout'
 
 interface MergeOrderListProps {

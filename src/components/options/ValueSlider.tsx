@@ -4,7 +4,7 @@ import Slider from '@react-native-community/slider'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '../Text'
-import { getAdjustableProps } from './getAdjustableProps'
+import { getAdjustableProps } from '../getAdjustableProps'
 
 interface ValueSliderProps {
   label: string

@@ -28,7 +28,7 @@ export function OutputActions({ output, onClose }: OutputActionsProps): ReactEle
     onClose()
   }
 
-  function share({ id }: OutputFile): void {
+  function closeAndShare({ id }: OutputFile): void {
     closeActions()
     void dispatch(shareOutput(id))
   }
@@ -43,7 +43,7 @@ export function OutputActions({ output, onClose }: OutputActionsProps): ReactEle
       >
         {output && (
           <RowGroup>
-            <ActionRow title="Share" icon={SHARE_ICON} onPress={() => share(output)} />
+            <ActionRow title="Share" icon={SHARE_ICON} onPress={() => closeAndShare(output)} />
             <SaveRow outputIds={outputIds} onEnd={closeActions} />
             <ActionRow title="Use in another tool" icon="tune" onPress={() => setStep('reuse')} />
             <ActionRow title="Rename" icon="pencil-outline" onPress={() => setStep('rename')} />

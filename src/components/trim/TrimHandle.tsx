@@ -5,7 +5,7 @@ import { createThemedStyles, LIGHT_COLORS, METRICS } from '@app/theme'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
-import { getAdjustableProps } from '../options/getAdjustableProps'
+import { getAdjustableProps } from '../getAdjustableProps'
 import { TRACK_INSET, type Timeline } from './useTimeline'
 
 interface TrimHandleProps {

@@ -1,3 +1,4 @@
+import { toPercent } from '@app/lib/labels'
 import type { SourceFile } from '@app/lib/models'
 import type { Fades } from '@app/lib/selectionShapes'
 import type { Selection, SelectionEdge } from '@app/lib/trimSelection'
@@ -72,7 +73,7 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
             {progress < 1 && errorMessage === null && (
               <View style={styles.status}>
                 <Text variant="caption" maxFontSizeMultiplier={1.3}>
-                  Reading the waveform… {Math.floor(progress * 100)}%
+                  Reading the waveform… {toPercent(progress)}%
                 </Text>
               </View>
             )}

@@ -41,7 +41,7 @@ interface Drag {
 /** Snaps that follow each other faster would feel like a continuous vibration. */
 const MIN_HAPTIC_INTERVAL_MS = 70
 
-/** Moves a handle on the UI thread. React hears only of the drag's start and end. */
+/** Moves a handle on the UI thread. React is notified only of the drag's start and end. */
 export function useHandleDrag(timeline: Timeline, listeners: HandleDragListeners): HandleDrag {
   const { durationMs, selection, viewport, viewStartMs } = timeline
   const { haptics } = useServices()

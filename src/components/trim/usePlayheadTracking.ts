@@ -1,8 +1,8 @@
+import { useAppStore } from '@app/hooks/useAppStore'
 import { selectPlaybackPositionMs, selectPlaybackStatus } from '@app/modules/playback/playbackSlice'
 import type { RootState } from '@app/store'
 import { useEffect } from 'react'
 import { Easing, ReduceMotion, withTiming, type SharedValue } from 'react-native-reanimated'
-import { useStore } from 'react-redux'
 
 /** Several of the player's reports fall in this time, so the line never waits for the next. */
 const LOOKAHEAD_MS = 400
@@ -15,7 +15,7 @@ export function usePlayheadTracking(
   playbackKey: string,
   excerptStartMs: number,
 ): void {
-  const store = useStore<RootState>()
+  const store = useAppStore()
   useEffect(() => {
     let trackedPlayback: RootState['playback'] | null = null
 
