@@ -1,4 +1,4 @@
-import type { ItemRequest, MediaInfo, SourceFile } from '@app/lib/models'
+import type { ItemRequest, MediaInfo, SourceFile, TimeRange } from '@app/lib/models'
 
 /** Receives a fraction from 0 to 1 that never decreases. */
 export type ProgressListener = (progress: number) => void
@@ -14,12 +14,6 @@ export interface RunResult {
   peaks: number[]
   /** True when the Volume tool had to limit peaks. */
   wasLimited: boolean
-}
-
-/** A range of the source's timeline. */
-export interface TimeRange {
-  startMs: number
-  endMs: number
 }
 
 export interface WaveformRequest extends TimeRange {

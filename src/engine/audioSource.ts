@@ -1,6 +1,5 @@
 import { AppError } from '@app/lib/errors'
-import type { MediaInfo, SourceFile, SourceTrack } from '@app/lib/models'
-import type { TimeRange } from './AudioEngine'
+import type { MediaInfo, SourceFile, SourceTrack, TimeRange } from '@app/lib/models'
 import type { DecodeInput } from './NativeTranscoder'
 import { convertUriToPath } from './paths'
 

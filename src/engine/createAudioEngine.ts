@@ -54,7 +54,7 @@ export function createAudioEngine(transcoder: NativeTranscoder): AudioEngine {
     }
   }
 
-  async function render(
+  async function renderOutput(
     operations: Operations,
     rendition: Rendition,
     onProgress: ProgressListener,
@@ -74,7 +74,7 @@ export function createAudioEngine(transcoder: NativeTranscoder): AudioEngine {
     run(item, onProgress) {
       runController = new AbortController()
       return runCall(runController.signal, operations =>
-        render(operations, createJobRendition(item), onProgress),
+        renderOutput(operations, createJobRendition(item), onProgress),
       )
     },
     cancel: () => runController?.abort(),
@@ -82,7 +82,7 @@ export function createAudioEngine(transcoder: NativeTranscoder): AudioEngine {
       runCall(signal, operations => readWaveform(operations, request, onPart)),
     renderExcerpt: (item, range, onProgress, signal) =>
       runCall(signal, operations =>
-        render(operations, createExcerptRendition(item, range), onProgress),
+        renderOutput(operations, createExcerptRendition(item, range), onProgress),
       ),
   }
 }

@@ -1,5 +1,4 @@
-import type { JobParams } from '@app/lib/models'
-import type { TimeRange } from './AudioEngine'
+import type { JobParams, TimeRange } from '@app/lib/models'
 import { countFrames, formatNumber } from './filters'
 
 export interface FadeStage {

@@ -14,7 +14,7 @@ export function countFrames(durationMs: number, sampleRateHz: number): number {
   return Math.round((durationMs * sampleRateHz) / 1000)
 }
 
-export function convertDbToAmplitude(db: number): number {
+function convertDbToAmplitude(db: number): number {
   return 10 ** (db / 20)
 }
 

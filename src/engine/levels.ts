@@ -1,6 +1,7 @@
 import { AppError } from '@app/lib/errors'
+import type { TimeRange } from '@app/lib/models'
 import { SILENCE_THRESHOLD_DBFS } from '@app/lib/presets'
-import type { ProgressListener, TimeRange } from './AudioEngine'
+import type { ProgressListener } from './AudioEngine'
 import { createDecodeInput, type AudioSource } from './audioSource'
 import { mapConcurrently, MAX_CONCURRENT_OPERATIONS } from './concurrency'
 import { convertAmplitudeToDb, joinFilters } from './filters'

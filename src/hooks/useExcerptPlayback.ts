@@ -1,5 +1,4 @@
-import type { TimeRange } from '@app/engine/AudioEngine'
-import type { ItemRequest } from '@app/lib/models'
+import type { ItemRequest, TimeRange } from '@app/lib/models'
 import { selectPlaybackStatus, type PlaybackStatus } from '@app/modules/playback/playbackSlice'
 import { playExcerpt, stopPlayback } from '@app/modules/playback/playbackThunks'
 import { useState } from 'react'

@@ -26,9 +26,6 @@ export class AppError extends Error {
   }
 }
 
-export function getErrorCode(
-  error: unknown,
-  defaultCode: ErrorCode = 'processing_failed',
-): ErrorCode {
-  return error instanceof AppError ? error.code : defaultCode
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof AppError ? error.code : 'processing_failed'
 }

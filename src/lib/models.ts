@@ -35,6 +35,12 @@ export type ItemState = (typeof ITEM_STATES)[number]
 export type ToolId = (typeof TOOL_IDS)[number]
 export type MediaKind = 'audio' | 'video'
 
+/** A range of the source's timeline. */
+export interface TimeRange {
+  startMs: number
+  endMs: number
+}
+
 /** The audio track that the tools process, and the metadata that outputs carry over. */
 export interface SourceTrack {
   streamIndex: number

@@ -1,4 +1,5 @@
 import type { ValueRange } from './limits'
+import type { TimeRange } from './models'
 
 export const PREVIEW_DURATION_MS = 15_000
 const MAX_POSITION_COUNT = 200
@@ -11,11 +12,7 @@ export function getPreviewPositions(durationMs: number, speed: number): ValueRan
 }
 
 /** The source range that lasts `PREVIEW_DURATION_MS` at `speed`, moved back to fit the file. */
-export function getPreviewRange(
-  positionMs: number,
-  durationMs: number,
-  speed: number,
-): { startMs: number; endMs: number } {
+export function getPreviewRange(positionMs: number, durationMs: number, speed: number): TimeRange {
   const spanMs = Math.round(PREVIEW_DURATION_MS * speed)
   const endMs = Math.min(positionMs + spanMs, durationMs)
   return { startMs: Math.max(0, endMs - spanMs), endMs }

@@ -1,6 +1,5 @@
-import type { TimeRange } from '@app/engine/AudioEngine'
 import { AppError } from '@app/lib/errors'
-import type { ItemRequest, OutputFile } from '@app/lib/models'
+import type { ItemRequest, OutputFile, TimeRange } from '@app/lib/models'
 import { resolveOutputAudio } from '@app/lib/outputAudio'
 import { NEUTRAL_PARAMS } from '@app/lib/tools'
 import type { AppThunk } from '@app/store'

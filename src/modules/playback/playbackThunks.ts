@@ -1,7 +1,6 @@
-import type { TimeRange } from '@app/engine/AudioEngine'
 import { ERROR_MESSAGES, getErrorCode } from '@app/lib/errors'
 import { splitExcerpt } from '@app/lib/excerptChunks'
-import type { ItemRequest } from '@app/lib/models'
+import type { ItemRequest, TimeRange } from '@app/lib/models'
 import type { PlayerStatus } from '@app/services/AudioPlayer'
 import type { AppThunk } from '@app/store'
 import { showNotice } from '../noticesSlice'

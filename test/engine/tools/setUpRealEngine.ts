@@ -1,5 +1,6 @@
-import type { AudioEngine, TimeRange } from '@app/engine/AudioEngine'
+import type { AudioEngine } from '@app/engine/AudioEngine'
 import { createAudioEngine } from '@app/engine/createAudioEngine'
+import type { TimeRange } from '@app/lib/models'
 import { createHostTranscoder } from '@dev/engine/createHostTranscoder'
 import {
   createItem,

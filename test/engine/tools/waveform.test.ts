@@ -1,4 +1,4 @@
-import type { TimeRange } from '@app/engine/AudioEngine'
+import type { TimeRange } from '@app/lib/models'
 import { createSignal } from '@test/audio'
 import { readFileSync, writeFileSync } from 'node:fs'
 import { setUpRealEngine } from './setUpRealEngine'
