@@ -61,6 +61,14 @@ describe('Volume', () => {
     expect(services.audioPlayer.loadedUri).toBeNull()
   })
 
+  it("gives the gain field iOS's keyboard with a minus key", async () => {
+    await renderOptions('volume')
+    expect(screen.getByLabelText('Gain in dB')).toHaveProp(
+      'keyboardType',
+      'numbers-and-punctuation',
+    )
+  })
+
   it('disables Run for a gain out of range', async () => {
     await renderOptions('volume')
     await typeText('Gain in dB', '45')
