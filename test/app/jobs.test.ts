@@ -49,6 +49,11 @@ describe('a batch', () => {
     expect(app.services.haptics.playCompletion).toHaveBeenCalledTimes(1)
   })
 
+  test('that fails plays no completion haptic', async () => {
+    await app.runJob('convert', [createFailingFile()])
+    expect(app.services.haptics.playCompletion).not.toHaveBeenCalled()
+  })
+
   test('weights its progress by duration', async () => {
     app.services.audioEngine.isSlow = true
     const long = createUserFile(app.services, 'long.wav', { media: { durationMs: 90_000 } })

@@ -62,7 +62,8 @@ export function runJob(jobId: string): AppThunk {
       for (const item of job.items.filter(({ state }) => state === 'pending')) {
         if (!getState().jobs.isCancelling) await dispatch(processItem(job, item))
       }
-      if (!getState().jobs.isCancelling) void haptics.playCompletion()
       await dispatch(endJob(jobId))
+      const outcome = selectJob(getState(), jobId)?.state
+      if (outcome === 'completed' || outcome === 'partial') void haptics.playCompletion()
     })
 }
