@@ -1,16 +1,16 @@
 import {
   createAttacks,
   createChord,
+  createSignal,
   findAttackTimesMs,
   getDurationMs,
-  mapChannels,
   mixSignals,
   sliceSignal,
   type Signal,
 } from '@test/audio'
-import { getPitchFactor, prepareOutputs, TEMPOS } from './harness'
+import { getPitchFactor, prepareOutputs, removeLowFrequencies, TEMPOS } from './harness'
 
-const { abs, cos, hypot, sin, PI } = Math
+const { abs, cos, exp, hypot, sin, PI } = Math
 
 /** The amplitude at `frequencyHz` of the first channel, under a Hann window. */
 function measureAmplitude({ channels: [samples], sampleRateHz }: Signal, frequencyHz: number) {
@@ -22,13 +22,6 @@ function measureAmplitude({ channels: [samples], sampleRateHz }: Signal, frequen
     imaginary += weighted * sin((2 * PI * frequencyHz * index) / sampleRateHz)
   })
   return (4 * hypot(real, imaginary)) / samples.length
-}
-
-/** The second difference, which attenuates a chord below 1 kHz by more than 40 dB. */
-function removeLowFrequencies(signal: Signal): Signal {
-  return mapChannels(signal, x =>
-    x.map((sample, index) => (index < 2 ? 0 : (sample - 2 * x[index - 1] + x[index - 2]) / 4)),
-  )
 }
 
 describe.each([3, 15])('9 attacks 300 ms apart that decay in %i ms', decayMs => {
@@ -96,4 +89,19 @@ describe('12 attacks 120 ms apart', () => {
       expect(Math.max(...changesDb)).toBeLessThan(1)
     })
   })
+})
+
+describe('a bass note played 12 times, 120 ms apart', () => {
+  const source = createSignal({ durationMs: 1550, channelCount: 1 }, time => {
+    const elapsed = time % 0.12
+    return time < 0.12 ? 0 : sin(2 * PI * 110 * elapsed) * exp(-elapsed / 0.02)
+  })
+  const getOutput = prepareOutputs(source)
+
+  it.each(TEMPOS.filter(({ speed }) => speed <= 1))(
+    'stays 12 notes at $speed x, $semitones semitones',
+    tempo => {
+      expect(findAttackTimesMs(getOutput(tempo))).toHaveLength(12)
+    },
+  )
 })

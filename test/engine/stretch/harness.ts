@@ -1,4 +1,4 @@
-import { decodeFiles, type Signal } from '@test/audio'
+import { decodeFiles, mapChannels, type Signal } from '@test/audio'
 import { setUpRealEngine } from '@test/engine/tools/setUpRealEngine'
 
 export interface Tempo {
@@ -24,8 +24,19 @@ export const TEMPOS: Tempo[] = [
 const { run, writeSource } = setUpRealEngine()
 let sourceCount = 0
 
+export function findTempo(speed: number, semitones: number): Tempo {
+  return TEMPOS.filter(tempo => tempo.speed === speed && tempo.semitones === semitones)[0]
+}
+
 export function getPitchFactor({ semitones }: Tempo): number {
   return 2 ** (semitones / 12)
+}
+
+/** The second difference, which attenuates frequencies below 1 kHz by more than 40 dB. */
+export function removeLowFrequencies(signal: Signal): Signal {
+  return mapChannels(signal, x =>
+    x.map((sample, index) => (index < 2 ? 0 : (sample - 2 * x[index - 1] + x[index - 2]) / 4)),
+  )
 }
 
 /**

@@ -24,6 +24,9 @@ function measureSpuriousEnergyDb(signal: Signal, frequenciesHz: number[]): numbe
 describe.each([
   { name: 'C major at middle C', frequenciesHz: [261.63, 329.63, 392] },
   { name: 'E major on the lowest guitar note', frequenciesHz: [82.41, 103.83, 123.47] },
+  { name: 'E minor on the lowest bass guitar note', frequenciesHz: [41.2, 49, 61.74] },
+  { name: 'A major on a 55 Hz bass note', frequenciesHz: [55, 69.3, 82.41] },
+  { name: 'Fmaj7 with a semitone in the bass', frequenciesHz: [164.81, 174.61, 220, 261.63] },
   { name: 'A7 over a 55 Hz bass note', frequenciesHz: [55, 196, 220, 277.18, 880, 1318.51] },
 ])('$name', ({ frequenciesHz }) => {
   const getOutput = prepareOutputs(
