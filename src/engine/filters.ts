@@ -30,17 +30,21 @@ export function createGainFilters(gainDb: number): string[] {
   return gainDb === 0 ? [] : [`volume=${formatNumber(convertDbToAmplitude(gainDb))}`]
 }
 
-/** Below this rate, the peaks between the samples of ordinary audio can be decibels higher. */
-const MIN_LIMITER_RATE_HZ = 44_100
-const LIMITER_OVERSAMPLING_FACTOR = 4
-
 /**
  * Without `level=0` the limiter raises its output to 0 dBFS; without `latency=1` it delays it. With
  * its default release of 50 ms it turns down whole syllables, and speech cannot reach -14 LUFS.
  */
-export function createLimiterFilters(ceilingDbfs: number, sampleRateHz: number): string[] {
+export function createLimiterFilter(ceilingDbfs: number): string {
   const limit = formatNumber(convertDbToAmplitude(ceilingDbfs))
-  const limiter = `alimiter=limit=${limit}:attack=3:release=15:level=0:latency=1`
+  return `alimiter=limit=${limit}:attack=3:release=15:level=0:latency=1`
+}
+
+/** Below this rate, the peaks between the samples of ordinary audio can be decibels higher. */
+const MIN_LIMITER_RATE_HZ = 44_100
+const LIMITER_OVERSAMPLING_FACTOR = 4
+
+export function createTruePeakLimiterFilters(ceilingDbfs: number, sampleRateHz: number): string[] {
+  const limiter = createLimiterFilter(ceilingDbfs)
   if (sampleRateHz >= MIN_LIMITER_RATE_HZ) return [limiter]
   const oversampler = createResampleFilter(sampleRateHz * LIMITER_OVERSAMPLING_FACTOR)
   return [oversampler, limiter, createResampleFilter(sampleRateHz)]

@@ -1,6 +1,6 @@
 import { AppError } from '@app/lib/errors'
 import { MAX_TRUE_PEAK_DBTP } from '@app/lib/presets'
-import { createGainFilters, createLimiterFilters } from './filters'
+import { createGainFilters, createTruePeakLimiterFilters } from './filters'
 import type { Levels } from './levels'
 import { computeIntegratedLoudness } from './loudnessHistogram'
 
@@ -41,7 +41,7 @@ export function needsLimiter({ gainDb, ceilingDbfs }: Setting, goal: Goal): bool
 export function createLevelFilters(setting: Setting, goal: Goal): string[] {
   const filters = createGainFilters(setting.gainDb)
   if (!needsLimiter(setting, goal)) return filters
-  return [...filters, ...createLimiterFilters(setting.ceilingDbfs, goal.sampleRateHz)]
+  return [...filters, ...createTruePeakLimiterFilters(setting.ceilingDbfs, goal.sampleRateHz)]
 }
 
 /**

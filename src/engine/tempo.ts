@@ -1,5 +1,5 @@
 import type { JobParams } from '@app/lib/models'
-import { formatNumber } from './filters'
+import { createLimiterFilter, createResampleFilter, formatNumber } from './filters'
 
 /** How a plan changes speed and pitch. */
 export interface TempoStage {
@@ -38,7 +38,12 @@ function createVocoderStage(
   return {
     inputRateHz,
     timeStretchRatio: declaredRateHz / inputRateHz / speed,
-    outputFilters: semitones === 0 ? [] : [`asetrate=${formatNumber(declaredRateHz)}`],
+    outputFilters: [
+      ...(semitones === 0 ? [] : [`asetrate=${formatNumber(declaredRateHz)}`]),
+      createResampleFilter(outputRateHz),
+      // New phases raise the peaks of a loud master by up to 5 dB, which would otherwise clip.
+      createLimiterFilter(0),
+    ],
   }
 }
 

@@ -1,6 +1,7 @@
 import {
   concatSignals,
   createMusicLike,
+  createNoise,
   createSilence,
   createSpeechLike,
   createTone,
@@ -76,5 +77,17 @@ describe.each([
 
   it.each(TEMPOS)('keeps its level within 1.5 dB at $speed x, $semitones semitones', tempo => {
     expect(Math.abs(measureRmsDbfs(getOutput(tempo)) - measureRmsDbfs(source))).toBeLessThan(1.5)
+  })
+})
+
+describe('dense audio that is limited at full scale', () => {
+  const noise = createNoise({ ...MONO, durationMs: 1000, peakDbfs: 0 })
+  const getOutput = prepareOutputs(noise)
+
+  // A limiter reaches full scale only at single peaks.
+  it.each(TEMPOS)('is not clipped at $speed x, $semitones semitones', tempo => {
+    const [samples] = getOutput(tempo).channels
+    const fullScaleCount = samples.filter(sample => Math.abs(sample) > 0.9999).length
+    expect(fullScaleCount / samples.length).toBeLessThan(0.01)
   })
 })
