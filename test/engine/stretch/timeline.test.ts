@@ -1,5 +1,6 @@
 import {
   concatSignals,
+  createChord,
   createMusicLike,
   createNoise,
   createSilence,
@@ -45,6 +46,23 @@ describe('100 ms markers at the start and the end of silence', () => {
     it('keep digital silence between them', () => {
       const middle = sliceSignal(getOutput(tempo), 500 / tempo.speed, 1200 / tempo.speed)
       expect(measurePeakDbfs(middle)).toBe(-Infinity)
+    })
+  })
+})
+
+describe('a low chord between two silences of 90 ms', () => {
+  const silence = createSilence({ ...MONO, durationMs: 90 })
+  const chord = createChord({ ...MONO, frequenciesHz: [82.41, 103.83, 123.47], durationMs: 1000 })
+  const getOutput = prepareOutputs(concatSignals([silence, chord, silence]))
+
+  describe.each(TEMPOS)('at $speed x, $semitones semitones', tempo => {
+    it('starts with silence', () => {
+      expect(measurePeakDbfs(sliceSignal(getOutput(tempo), 0, 10))).toBeLessThan(-60)
+    })
+
+    it('ends with silence', () => {
+      const output = getOutput(tempo)
+      expect(measurePeakDbfs(sliceSignal(output, getDurationMs(output) - 10))).toBeLessThan(-60)
     })
   })
 })
