@@ -8,8 +8,11 @@ export function createDeviceKeepAwake(): KeepAwake {
   return {
     async activate() {
       // On Android the tag can outlive its activity, and activating it again would then do nothing.
-      await deactivateKeepAwake(KEEP_AWAKE_TAG)
-      await activateKeepAwakeAsync(KEEP_AWAKE_TAG)
+      // Native calls run in order. Both are queued at once, so a later deactivate() runs after them.
+      await Promise.all([
+        deactivateKeepAwake(KEEP_AWAKE_TAG),
+        activateKeepAwakeAsync(KEEP_AWAKE_TAG),
+      ])
     },
     deactivate: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
   }

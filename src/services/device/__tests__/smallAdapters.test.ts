@@ -75,6 +75,15 @@ describe('createDeviceKeepAwake', () => {
     expect(calls).toEqual(['deactivate job', 'activate job'])
   })
 
+  test('deactivate clears the tag when activate is still pending', async () => {
+    const activeTags = new Set()
+    deactivateKeepAwake.mockImplementation(async tag => activeTags.delete(tag))
+    activateKeepAwakeAsync.mockImplementation(async tag => activeTags.add(tag))
+    const keepAwake = createDeviceKeepAwake()
+    await Promise.all([keepAwake.activate(), keepAwake.deactivate()])
+    expect([...activeTags]).toEqual([])
+  })
+
   test('deactivate clears the same tag', async () => {
     deactivateKeepAwake.mockClear()
     await createDeviceKeepAwake().deactivate()
